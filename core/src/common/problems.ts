@@ -1,0 +1,26 @@
+import type { ProblemTable } from '../problems/table';
+
+export const commonProblems = {
+  bad_request: [400, 'The request could not be read.'],
+  unauthorized: [401, 'Sign in to continue.'],
+  forbidden: [403, 'You do not have access to this.'],
+  not_found: [404, 'This no longer exists.'],
+  stale_version: [409, 'Someone else changed this in the meantime.'],
+  body_too_large: [413, 'The request is larger than {{max}} bytes.'],
+  unsupported_media: [415, 'The request has a content type that this call does not take.'],
+  invalid_input: [422, 'Some fields need attention.'],
+  invalid_characters: [422, 'The text holds a character that cannot be stored.'],
+  required: [422, 'This is required.'],
+  invalid: [422, 'This value is not valid.'],
+  unknown_key: [422, 'There is no such field.'],
+  too_short: [422, 'Use at least {{min}} characters.'],
+  too_long: [422, 'Use at most {{max}} characters.'],
+  too_small: [422, 'The lowest value is {{min}}.'],
+  too_big: [422, 'The highest value is {{max}}.'],
+  too_few: [422, 'Choose at least {{min}}.'],
+  too_many: [422, 'The most allowed is {{max}}.'],
+  invalid_email: [422, 'Enter a valid e-mail address.'],
+  internal: [500, 'The server ran into a fault. Try again.'],
+  unavailable: [503, 'The server cannot reach its database or storage. Try again shortly.'],
+  storage_full: [507, 'The server has run out of disk space.'],
+} as const satisfies ProblemTable;

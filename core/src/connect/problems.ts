@@ -1,0 +1,3 @@
+import type { ProblemTable } from '../problems/table';
+
+export const connectProblems = {} as const satisfies ProblemTable;
