@@ -1,0 +1,21 @@
+import type { Database } from './database';
+import { migrate } from './migrate';
+import { openSqlite } from './sqlite';
+import { createWriteQueue } from './write-queue';
+
+export const isPostgresUrl = (location: string): boolean => /^postgres(ql)?:\/\//.test(location);
+
+/** Opens a PostgreSQL URL or an SQLite file, and brings its tables up to date. */
+export async function openDatabase(location: string, now: Date): Promise<Database> {
+  const engine = isPostgresUrl(location)
+    ? (await import('./postgres')).openPostgres(location)
+    : openSqlite(location);
+  const database = { dialect: engine.dialect, read: engine.read, ...createWriteQueue(engine) };
+  try {
+    await migrate(database, now);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}
