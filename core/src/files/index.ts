@@ -1,1 +1,6 @@
+export * from './limits';
+export * from './names';
 export * from './problems';
+export * from './rights';
+export * from './schemas';
+export * from './tree';
