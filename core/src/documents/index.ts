@@ -1,1 +1,5 @@
+export * from './formats';
+export * from './limits';
 export * from './problems';
+export * from './search-text';
+export * from './text-state';

@@ -1,0 +1,23 @@
+import { alignText, PAGE_EDGE, THUMBNAIL_EDGE } from '@ecm/core/documents';
+import type { Sharp } from 'sharp';
+import type { PagedFormat, Tasks } from '../protocol';
+import { drawImagePage, outlineImage, toJpeg, toPhoto } from './images';
+import { joinPages } from './join-pages';
+import { drawPdfPage, outlinePdf } from './pdf';
+import { excerptOf, outlineText } from './plain-text';
+import { RECOGNITION_EDGE, recogniseText } from './recognition';
+
+type Draw = (bytes: Buffer, page: number, edge: number) => Promise<Sharp>;
+const draw: Record<PagedFormat, Draw> = { image: drawImagePage, pdf: drawPdfPage };
+const outline = { image: outlineImage, pdf: outlinePdf, text: outlineText };
+
+export const tasks: Tasks = {
+  photo: toPhoto,
+  pdf: (first, others) => joinPages([first, ...others]),
+  thumbnail: async (bytes, format) => toJpeg(await draw[format](bytes, 1, THUMBNAIL_EDGE), 75),
+  page: async (bytes, format, page) => toJpeg(await draw[format](bytes, page, PAGE_EDGE)),
+  outline: async (bytes, format) => outline[format](bytes),
+  recognise: async (bytes, format, page) =>
+    alignText(await recogniseText(await draw[format](bytes, page, RECOGNITION_EDGE))),
+  excerpt: async bytes => excerptOf(bytes),
+};
