@@ -1,26 +1,17 @@
-import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import { openDiskStorage } from './disk';
+import { openMemoryStorage } from './memory';
+import { readS3Address } from './s3-address';
 import type { Storage } from './storage';
 
 /** Opens a folder, an `s3://` URL, or `:memory:`. */
-export async function openStorage(_location: string): Promise<Storage> {
-  const objects = new Map<string, Buffer>();
-  return {
-    async put(key, source) {
-      objects.set(key, Buffer.isBuffer(source) ? source : await buffer(source));
-    },
-    async get(key, range) {
-      const bytes = objects.get(key);
-      return bytes && Readable.from([bytes.subarray(range?.start, range && range.end + 1)]);
-    },
-    read: async key => objects.get(key),
-    delete: async key => void objects.delete(key),
-    async *list(prefix) {
-      for (const [key, bytes] of objects) {
-        if (key.startsWith(prefix)) {
-          yield { key, size: bytes.length, modifiedAt: new Date() };
-        }
-      }
-    },
-  };
+export async function openStorage(location: string): Promise<Storage> {
+  if (location === ':memory:') {
+    return openMemoryStorage();
+  }
+  if (location.startsWith('s3://')) {
+    const address = readS3Address(location, process.env);
+    const { openS3Storage } = await import('./s3');
+    return openS3Storage(address);
+  }
+  return openDiskStorage(location);
 }

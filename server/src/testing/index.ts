@@ -1,3 +1,4 @@
 export * from './client';
 export * from './places';
 export * from './test-server';
+export * from './upload';

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { open, unlink, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { paginateListObjectsV2, S3, type S3ServiceException } from '@aws-sdk/client-s3';
+import { SECOND_MS } from '@ecm/core/common';
+import { Problem } from '@ecm/core/problems';
+import { OperatorError } from '../operator-error';
+import type { S3Address } from './s3-address';
+import type { Storage } from './storage';
+
+const FULL = /^(QuotaExceeded|XMinioStorageFull|XMinioAdminBucketQuotaExceeded)$/;
+
+function refuse(cause: S3ServiceException): never {
+  const full = FULL.test(cause.name) || cause.$metadata?.httpStatusCode === 507;
+  throw Object.assign(new Problem(full ? 'storage_full' : 'unavailable'), { cause });
+}
+
+/** Everything is given, so the SDK looks nothing up: no profile, and no metadata service. */
+const connect = ({ region, endpoint, credentials }: S3Address): S3 =>
+  new S3({
+    region,
+    endpoint,
+    credentials,
+    defaultsMode: 'standard',
+    ignoreConfiguredEndpointUrls: true,
+    forcePathStyle: endpoint !== undefined,
+    // Many S3 servers do not know the newer checksum headers.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    maxAttempts: 2,
+    requestHandler: { connectionTimeout: 3 * SECOND_MS, socketTimeout: 8 * SECOND_MS },
+  });
+
+/**
+ * Holds a stream in a nameless local file, since one PUT needs the length first. Unlike a
+ * multipart upload, that leaves nothing in the bucket or on disk when the process is killed.
+ */
+async function spooled(
+  source: Readable,
+  send: (body: Readable, length: number) => Promise<void>,
+): Promise<void> {
+  // The source may fail while the file is being opened; reading it then reports that.
+  source.on('error', () => undefined);
+  const path = join(tmpdir(), `ecm-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  try {
+    await unlink(path);
+    await writeFile(file, source);
+    const { size } = await file.stat();
+    const body = file.createReadStream({ start: 0, highWaterMark: 512 * 1024 });
+    await send(body, size).finally(() => body.destroy());
+  } finally {
+    await file.close();
+  }
+}
+
+async function requireBucket(client: S3, Bucket: string): Promise<void> {
+  await client
+    .headBucket({ Bucket })
+    .catch((error: Error) =>
+      error.name === 'NotFound' ? client.createBucket({ Bucket }) : Promise.reject(error),
+    )
+    .catch((error: S3ServiceException) => {
+      const status = error.$metadata?.httpStatusCode;
+      const cause = status ? `it answered ${status}; check key, secret and region` : error.message;
+      throw new OperatorError(`The S3 bucket "${Bucket}" cannot be used: ${cause}.`);
+    });
+}
+
+export async function openS3Storage(address: S3Address): Promise<Storage> {
+  const { bucket: Bucket, prefix: root } = address;
+  const client = connect(address);
+  await requireBucket(client, Bucket);
+
+  async function send(key: string, Body: Readable | Buffer, ContentLength: number): Promise<void> {
+    await client.putObject({ Bucket, Key: root + key, Body, ContentLength }).catch(refuse);
+  }
+
+  const get: Storage['get'] = (key, range) =>
+    client
+      .getObject({ Bucket, Key: root + key, Range: range && `bytes=${range.start}-${range.end}` })
+      .then(
+        ({ Body }) => Body as Readable,
+        error => (error.name === 'NoSuchKey' ? undefined : refuse(error)),
+      );
+
+  return {
+    put: (key, source) =>
+      Buffer.isBuffer(source)
+        ? send(key, source, source.length)
+        : spooled(source, (body, length) => send(key, body, length)),
+    touch: key => send(key, Buffer.alloc(0), 0),
+    get,
+    async read(key) {
+      const body = await get(key);
+      return body && buffer(body).catch(refuse);
+    },
+    async delete(key) {
+      await client.deleteObject({ Bucket, Key: root + key }).catch(refuse);
+    },
+    async *list(prefix) {
+      try {
+        const pages = paginateListObjectsV2({ client }, { Bucket, Prefix: root + prefix });
+        for await (const { Contents = [] } of pages) {
+          for (const { Key = '', Size = 0, LastModified = new Date() } of Contents) {
+            yield { key: Key.slice(root.length), size: Size, modifiedAt: LastModified };
+          }
+        }
+      } catch (error) {
+        refuse(error as S3ServiceException);
+      }
+    },
+  };
+}
