@@ -1,3 +1,26 @@
 import type { ProblemTable } from '../problems/table';
 
-export const recordsProblems = {} as const satisfies ProblemTable;
+export const recordsProblems = {
+  item_limit: [409, 'Item limit reached ({{limit}}). Request an extended licence.'],
+  record_set_limit: [409, 'A data store holds at most {{limit}} record sets.'],
+  record_set_not_empty: [409, 'This record set still holds entries. Delete them first.'],
+  field_type_fixed: [409, 'This field has values, so its type cannot change. Add a new field.'],
+  field_limit: [409, 'A record set can have had at most {{limit}} fields, removed ones included.'],
+  field_key_invalid: [422, 'A key starts with a letter and has only letters, digits, _ and -.'],
+  field_key_taken: [422, 'This key is reserved, in use or belongs to a removed field.'],
+  field_label_taken: [422, 'Another field has this name.'],
+  options_missing: [422, 'Give at least one option.'],
+  option_repeated: [422, 'The option "{{option}}" is listed twice.'],
+  not_text: [422, 'This takes text.'],
+  not_a_number: [422, 'Enter a number.'],
+  too_many_digits: [422, 'Use at most {{max}} digits.'],
+  not_an_amount: [422, 'Enter an amount such as 19.99.'],
+  too_many_decimals: [422, 'An amount has at most 2 decimals.'],
+  not_a_date: [422, 'Enter a date such as 2026-01-31.'],
+  ambiguous_date: [422, 'Day and month could be either way round. Write it like 31 Jan 2026.'],
+  not_an_option: [422, 'Choose one of the options.'],
+  not_yes_or_no: [422, 'This takes true or false.'],
+  file_not_linkable: [422, 'This file does not exist, or you may not open it.'],
+  file_link_required: [409, 'The required field "{{label}}" holds this file. Edit the entry.'],
+  not_filterable: [422, 'Only a select field can be filtered.'],
+} as const satisfies ProblemTable;

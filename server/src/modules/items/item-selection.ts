@@ -1,0 +1,110 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db, Dialect } from '../../db/database';
+import { preparedShapes, type Slots } from '../../db/prepared-shapes';
+import { numberedSearch } from '../../db/search/numbered-index';
+import { ITEM_SEARCH } from '../../db/tables/records';
+import { itemRange, type StoredSet } from '../record-sets/record-sets.repository';
+
+export interface Filter {
+  fieldId: number;
+  key: string;
+}
+
+/** What decides the text of a selection's SQL. */
+export interface SelectionShape {
+  dialect: Dialect;
+  filters: number;
+  words: number;
+  /** How many of the words, from the first, the search index is asked for. */
+  lookedUp: number;
+}
+
+/** Which entries of a set a list shows. */
+export interface Selection {
+  shape: SelectionShape;
+  values: Slots;
+}
+
+type Sql = RawBuilder<unknown>;
+
+export function selectionOf(
+  dialect: Dialect,
+  set: StoredSet,
+  filters: Filter[],
+  words: string[],
+  useSearchIndex = false,
+): Selection {
+  const { lookUp, toPattern } = numberedSearch[dialect];
+  const lookedUp = words.filter(word => useSearchIndex && lookUp?.takes(word));
+  const values: Slots = { ...itemRange(set), phrases: lookUp?.toPhrases(lookedUp) ?? null };
+  filters.forEach(({ fieldId, key }, index) => {
+    values[`field${index}`] = fieldId;
+    values[`key${index}`] = key;
+  });
+  [...new Set([...lookedUp, ...words])].forEach((word, index) => {
+    values[`word${index}`] = toPattern(word);
+  });
+  return {
+    shape: { dialect, filters: filters.length, words: words.length, lookedUp: lookedUp.length },
+    values,
+  };
+}
+
+const allOf = (conditions: Sql[]): Sql => sql.join([sql`true`, ...conditions], sql` and `);
+
+const indexes = (from: number, to: number): number[] =>
+  Array.from({ length: to - from }, (_, step) => from + step);
+
+const hasOption = (values: Slots, index: number): Sql =>
+  sql`"fieldId" = ${values[`field${index}`]} and "key" = ${values[`key${index}`]}`;
+
+const hasWords = ({ dialect, words }: SelectionShape, values: Slots, from: number): Sql =>
+  allOf(
+    indexes(from, words).map(index =>
+      numberedSearch[dialect].contains(sql`"searchText"`, values[`word${index}`]),
+    ),
+  );
+
+/** Tests the entry numbered `no`, leaving out the first filters and words that it is known to meet. */
+export function conditionsOn(
+  no: Sql,
+  shape: SelectionShape,
+  values: Slots,
+  met = { filters: 0, words: 0 },
+): Sql {
+  const options = indexes(met.filters, shape.filters).map(
+    index =>
+      sql`exists (select 1 from "itemKeys" where ${hasOption(values, index)} and "itemNo" = ${no})`,
+  );
+  const words = sql`exists (select 1 from items where "no" = ${no} and ${hasWords(shape, values, met.words)})`;
+  return allOf(met.words < shape.words ? [...options, words] : options);
+}
+
+/** The casts matter: the driver binds numbers as floats, and FTS5 bounds its rows by integers only. */
+const inSet = (no: Sql, { after, before }: Slots): Sql =>
+  sql`${no} > cast(${after} as bigint) and ${no} < cast(${before} as bigint)`;
+
+/** A query for the numbers of the selected entries, as the column `no`. */
+export function matches(shape: SelectionShape, values: Slots): Sql {
+  const { lookUp } = numberedSearch[shape.dialect];
+  if (lookUp && shape.lookedUp > 0) {
+    const no = sql`source.rowid`;
+    return sql`select ${no} as "no" ${lookUp.rows(ITEM_SEARCH, values.phrases)} and ${inSet(no, values)}
+      and ${conditionsOn(no, shape, values, { filters: 0, words: shape.lookedUp })}`;
+  }
+  if (shape.filters > 0) {
+    const no = sql`source."itemNo"`;
+    return sql`select ${no} as "no" from "itemKeys" as source where ${hasOption(values, 0)}
+      and ${conditionsOn(no, shape, values, { filters: 1, words: 0 })}`;
+  }
+  return sql`select "no" from items where ${inSet(sql`"no"`, values)} and ${hasWords(shape, values, 0)}`;
+}
+
+const selectCount = preparedShapes((db, shape: SelectionShape, values) =>
+  db
+    .selectFrom(sql`(${matches(shape, values)})`.as('found'))
+    .select(({ fn }) => fn.countAll<number>().as('count')),
+);
+
+export const countMatches = async (db: Db, { shape, values }: Selection): Promise<number> =>
+  (await selectCount(db, shape, values))[0]?.count ?? 0;

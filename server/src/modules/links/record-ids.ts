@@ -1,0 +1,29 @@
+import { canReadSet } from '@ecm/core/accounts';
+import { among } from '../../db/among';
+import type { Db } from '../../db/database';
+import type { Actor } from '../sessions/actor';
+
+/** For each file that has any, the linked entries that the actor may read. */
+export async function recordIdsByFile(
+  db: Db,
+  actor: Actor,
+  fileIds: readonly string[],
+): Promise<Map<string, string[]>> {
+  const byFile = new Map<string, string[]>();
+  const rows = await db
+    .selectFrom('itemFiles')
+    .innerJoin('items', 'items.no', 'itemFiles.itemNo')
+    .select(['fileId', 'items.id', 'recordSetId'])
+    .distinct()
+    .where(among(db, 'fileId', fileIds))
+    .where('hidden', '=', 0)
+    .execute();
+  for (const { fileId, id, recordSetId } of rows) {
+    if (canReadSet(actor.role, recordSetId)) {
+      const ids = byFile.get(fileId) ?? [];
+      ids.push(id);
+      byFile.set(fileId, ids);
+    }
+  }
+  return byFile;
+}
