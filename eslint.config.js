@@ -43,7 +43,7 @@ const LITERALS = [
 ];
 
 export default [
-  { ignores: ['**/{dist,data,.cache,coverage,test-results}', 'app/{android,ios}'] },
+  { ignores: ['**/{dist,data,.cache,coverage,test-results}', 'app/{android,ios}', 'e2e/scratch'] },
   ...reactNative
     // The project has no Flow, and one copy of the TypeScript plugin serves all of it.
     .filter(({ plugins }) => !plugins?.['ft-flow'] && !plugins?.['@typescript-eslint'])
