@@ -3,3 +3,4 @@ export * from './limits';
 export * from './problems';
 export * from './search-text';
 export * from './text-state';
+export * from './schemas';

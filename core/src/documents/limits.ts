@@ -18,4 +18,7 @@ export const DOCUMENT_MEMORY_LIMIT_BYTES = 1536 * 1024 * 1024;
 export const MAX_READING_TRIES = 3;
 
 export const TEXT_PREVIEW_BYTES = 256 * 1024;
-export const MAX_SEARCH_WORDS = 20;
+
+/** Files and folders in one ZIP. */
+export const MAX_ARCHIVE_ENTRIES = 20_000;
+export const ARCHIVE_LINK_MS = 2 * MINUTE_MS;

@@ -8,4 +8,5 @@ export const documentsProblems = {
   document_too_complex: [422, 'This file takes too much time or memory to read.'],
   no_preview: [404, 'There is no preview for this kind of file.'],
   archive_expired: [404, 'This download link has expired. Start the download again.'],
+  archive_too_large: [422, 'A ZIP holds at most {{max}} files and folders. Choose fewer.'],
 } as const satisfies ProblemTable;

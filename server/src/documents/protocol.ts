@@ -22,7 +22,7 @@ export interface Tasks {
   page(bytes: Buffer, format: PagedFormat, page: number): Promise<Buffer>;
   outline(bytes: Buffer, format: PagedFormat | 'text'): Promise<Outline>;
   recognise(bytes: Buffer, format: PagedFormat, page: number): Promise<AlignedText>;
-  excerpt(bytes: Buffer): Promise<string>;
+  pageCount(bytes: Buffer, format: PagedFormat): Promise<number>;
 }
 
 export type TaskName = keyof Tasks;

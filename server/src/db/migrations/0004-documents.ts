@@ -56,4 +56,12 @@ export const createDocuments: Migration = async (db, { text, dialect }) => {
     .on('documentJobs')
     .columns(['stage', 'dueAt'])
     .execute();
+
+  await db.schema
+    .createTable('archiveLinks')
+    .addColumn('codeHash', text, column => column.primaryKey())
+    .addColumn('tokenHash', text, column => column.notNull())
+    .addColumn('selection', text, column => column.notNull())
+    .addColumn('expiresAt', text, column => column.notNull())
+    .execute();
 };

@@ -29,7 +29,17 @@ export interface DocumentJobRow {
   leaseId: string | null;
 }
 
+export interface ArchiveLinkRow {
+  codeHash: string;
+  /** The session that asked. The link works only while that one does, and with its rights. */
+  tokenHash: string;
+  /** JSON: a `Selection`. */
+  selection: string;
+  expiresAt: string;
+}
+
 export interface DocumentsTables {
+  archiveLinks: ArchiveLinkRow;
   fileTexts: FileTextRow;
   documents: DocumentRow;
   documentJobs: DocumentJobRow;

@@ -52,11 +52,14 @@ async function decodeHeic(bytes: Buffer): Promise<Sharp> {
 }
 
 /** Only a TIFF, as a fax or desk scanner writes it, has pages. Other pictures have frames. */
-const pageCountOf = (facts: Metadata): number => (facts.format === 'tiff' && facts.pages) || 1;
+export async function countImagePages(bytes: Buffer): Promise<number> {
+  const { format, pages = 1 } = await inspect(bytes);
+  return format === 'tiff' ? pages : 1;
+}
 
 /** One page, upright, on white, and at most `edge` long. */
 export async function drawImagePage(bytes: Buffer, page: number, edge: number): Promise<Sharp> {
-  if (page > 1 && page > pageCountOf(await inspect(bytes))) {
+  if (page > 1 && page > (await countImagePages(bytes))) {
     throw new Problem('not_found');
   }
   const { compression } = await inspect(bytes, page);
@@ -83,7 +86,7 @@ export async function toPhoto(bytes: Buffer): Promise<Buffer> {
 }
 
 export async function outlineImage(bytes: Buffer): Promise<Outline> {
-  const pageCount = pageCountOf(await inspect(bytes));
+  const pageCount = await countImagePages(bytes);
   const length = Math.min(pageCount, MAX_RECOGNISED_PAGES);
   return {
     pageCount,

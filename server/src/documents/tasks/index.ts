@@ -1,14 +1,15 @@
 import { alignText, PAGE_EDGE, THUMBNAIL_EDGE } from '@ecm/core/documents';
 import type { Sharp } from 'sharp';
+import { outlineText } from '../plain-text';
 import type { PagedFormat, Tasks } from '../protocol';
-import { drawImagePage, outlineImage, toJpeg, toPhoto } from './images';
+import { countImagePages, drawImagePage, outlineImage, toJpeg, toPhoto } from './images';
 import { joinPages } from './join-pages';
-import { drawPdfPage, outlinePdf } from './pdf';
-import { excerptOf, outlineText } from './plain-text';
+import { countPdfPages, drawPdfPage, outlinePdf } from './pdf';
 import { RECOGNITION_EDGE, recogniseText } from './recognition';
 
 type Draw = (bytes: Buffer, page: number, edge: number) => Promise<Sharp>;
 const draw: Record<PagedFormat, Draw> = { image: drawImagePage, pdf: drawPdfPage };
+const count = { image: countImagePages, pdf: countPdfPages };
 const outline = { image: outlineImage, pdf: outlinePdf, text: outlineText };
 
 export const tasks: Tasks = {
@@ -19,5 +20,5 @@ export const tasks: Tasks = {
   outline: async (bytes, format) => outline[format](bytes),
   recognise: async (bytes, format, page) =>
     alignText(await recogniseText(await draw[format](bytes, page, RECOGNITION_EDGE))),
-  excerpt: async bytes => excerptOf(bytes),
+  pageCount: (bytes, format) => count[format](bytes),
 };

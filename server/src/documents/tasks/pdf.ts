@@ -37,6 +37,9 @@ async function open(bytes: Buffer): Promise<PDFiumDocument> {
   return current.pdf;
 }
 
+export const countPdfPages = async (bytes: Buffer): Promise<number> =>
+  (await open(bytes)).getPageCount();
+
 export async function drawPdfPage(bytes: Buffer, number: number, edge: number): Promise<Sharp> {
   const pdf = await open(bytes);
   if (number > pdf.getPageCount()) {

@@ -1,5 +1,5 @@
 import { alignText, MAX_TEXT_CHARACTERS, TEXT_PREVIEW_BYTES } from '@ecm/core/documents';
-import type { Outline } from '../protocol';
+import type { Outline } from './protocol';
 
 const BYTE_ORDER_MARKS: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
 
