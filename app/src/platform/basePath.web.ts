@@ -1,0 +1,1 @@
+export const basePath = (): string => new URL('.', document.baseURI).pathname;
