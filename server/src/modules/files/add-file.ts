@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { cleanFileName, type FileItem } from '@ecm/core/files';
-import { among } from '../../db/among';
+import { amongJson } from '../../db/among';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { FileRow } from '../../db/tables/files';
 import { countFiles } from '../folders/file-counts';
 import { readTree } from '../folders/folder-tree';
+import { recordIdsByFile } from '../links/record-ids';
 import type { Actor } from '../sessions/actor';
 import { requireUploadTarget, rightToFile } from './file-access';
 import { fileNameColumns, freeFileName } from './free-name';
@@ -39,14 +41,16 @@ export async function addFile(trx: Db, actor: Actor, file: NewFile, now: Date): 
   return row;
 }
 
-async function uploaderNames(db: Db, rows: readonly ListedFile[]): Promise<Map<string, string>> {
-  const ids = [...new Set(rows.map(row => row.uploadedBy))];
-  const users = await db
+const selectNames = prepared((db, { ids }: { ids: string }) =>
+  db
     .selectFrom('users')
     .select(['id', 'displayName'])
-    .where(among(db, 'id', ids))
-    .execute();
-  return new Map(users.map(user => [user.id, user.displayName]));
+    .where(amongJson(db, 'id', ids)),
+);
+
+async function uploaderNames(db: Db, rows: readonly ListedFile[]): Promise<Map<string, string>> {
+  const ids = JSON.stringify([...new Set(rows.map(row => row.uploadedBy))]);
+  return new Map((await selectNames(db, { ids })).map(user => [user.id, user.displayName]));
 }
 
 /** Rows that the actor may read, as the API sends them, in the same order. */
@@ -57,7 +61,11 @@ export async function toFileItems(
 ): Promise<FileItem[]> {
   const tree = await readTree(db);
   const names = await uploaderNames(db, rows);
-  const recordIds = new Map<string, string[]>();
+  const recordIds = await recordIdsByFile(
+    db,
+    actor,
+    rows.map(row => row.id),
+  );
   return rows.map(row => ({
     id: row.id,
     folderId: row.folderId,

@@ -1,5 +1,6 @@
 import { fold } from '@ecm/core/common';
 import { fileSortKey, nameKey, numberedFileName } from '@ecm/core/files';
+import { Problem } from '@ecm/core/problems';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { FileRow } from '../../db/tables/files';
@@ -55,3 +56,11 @@ export const freeFileName = (
   freeName(name, numberedFileName, async candidate =>
     (await selectNamesake(db, { folderId, key: nameKey(candidate) })).some(row => row.id !== id),
   );
+
+/** Takes the free name that was found for `wanted`, and refuses a numbered one unless it is allowed. */
+export function settleName(wanted: string, free: string, keepBoth = false): string {
+  if (free !== wanted && !keepBoth) {
+    throw Problem.at('name', 'name_taken', { name: wanted });
+  }
+  return free;
+}
