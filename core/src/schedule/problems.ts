@@ -1,3 +1,26 @@
 import type { ProblemTable } from '../problems/table';
 
-export const scheduleProblems = {} as const satisfies ProblemTable;
+export const scheduleProblems = {
+  request_decided: [409, 'This request has been decided. Only an administrator can change it.'],
+  shift_on_vacation: [409, 'This person has approved vacation during the shift.'],
+  shift_overlap: [409, 'This person has another shift at that time.'],
+  shift_rest: [409, 'This person would have less than {{hours}} hours of rest between shifts.'],
+  template_limit: [409, 'A data store holds at most {{limit}} shift templates.'],
+  already_clocked_in: [409, 'You are already clocked in.'],
+  not_clocked_in: [409, 'You are not clocked in.'],
+  time_overlap: [409, 'This overlaps another time entry of the same person.'],
+  day_expected: [422, 'Enter a date such as 2026-03-31.'],
+  instant_expected: [422, 'Enter a date and time with its offset, such as 2026-03-31T08:00:00Z.'],
+  time_expected: [422, 'Enter a time such as 08:30.'],
+  month_expected: [422, 'Enter a month such as 2026-03.'],
+  monday_expected: [422, 'A week starts on a Monday.'],
+  year_out_of_range: [422, 'Choose a year from {{min}} to {{max}}.'],
+  end_before_start: [422, 'The end cannot be before the start.'],
+  end_not_after_start: [422, 'The end must be after the start.'],
+  span_too_long: [422, 'This can cover at most {{days}} days.'],
+  status_not_allowed: [422, 'This kind of event cannot have that status.'],
+  assignee_not_active: [422, 'Only active users can be assigned.'],
+  own_vacation_only: [422, 'Everyone requests their own vacation.'],
+  unknown_person: [422, 'This user does not exist.'],
+  time_in_future: [422, 'Working time cannot lie in the future.'],
+} as const satisfies ProblemTable;

@@ -89,7 +89,8 @@ export const userRoutes = [
       body: userChangeSchema,
       response: userSchema,
     },
-    ({ write, params, body }) => write(trx => changeUser(trx, params.id, body)),
+    ({ context, write, params, body }) =>
+      write(trx => changeUser(trx, params.id, body, context.now())),
   ),
   route(
     {

@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import type { UserRow } from '../../db/tables/accounts';
 import { requireRole } from '../roles/roles.repository';
 import { endSessionsOf } from '../sessions/sessions.repository';
+import { reopenShiftsOf } from '../shifts/staffing';
 import { issueInvitation } from './invitations';
 import { keepingSeatRules } from './seat-rules';
 import { findPerson, insertUser, toUser, updateUser } from './users.repository';
@@ -34,11 +35,17 @@ function statusChange(user: UserRow, status: UserChange['status']): Partial<User
   return status ? { status: user.passwordHash ? 'active' : 'invited' } : {};
 }
 
-export async function changeUser(trx: Db, id: string, change: UserChange): Promise<User> {
+export async function changeUser(
+  trx: Db,
+  id: string,
+  change: UserChange,
+  now: Date,
+): Promise<User> {
   const user = found(await findPerson(trx, 'id', id));
   await checkUser(trx, change, id);
   if (change.status === 'deactivated') {
     await endSessionsOf(trx, id);
+    await reopenShiftsOf(trx, id, now);
   }
   const columns = { ...change, ...statusChange(user, change.status) };
   return toUser(await keepingSeatRules(trx, () => updateUser(trx, id, columns)));
