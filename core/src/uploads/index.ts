@@ -1,1 +1,4 @@
+export * from './limits';
 export * from './problems';
+export * from './rules';
+export * from './schemas';
