@@ -58,6 +58,14 @@ export const createRecords: Migration = async (db, { dialect, text }) => {
     .columns(['itemNo', 'fieldId', 'key'])
     .execute();
   await db.schema
+    .createTable('optionCounts')
+    .addColumn('fieldId', 'integer', column => column.notNull())
+    .addColumn('key', text, column => column.notNull())
+    .addColumn('count', 'integer', column => column.notNull())
+    .addPrimaryKeyConstraint('optionCountsByKey', ['fieldId', 'key'])
+    .modifyEnd(storedInKeyOrder)
+    .execute();
+  await db.schema
     .createTable('itemFiles')
     .addColumn('itemNo', itemNo, column =>
       column.notNull().references('items.no').onDelete('cascade'),

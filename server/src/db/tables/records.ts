@@ -55,5 +55,7 @@ export interface RecordsTables {
   recordSets: RecordSetRow;
   items: ItemRow;
   itemKeys: ItemKeyRow;
+  /** How many entries hold each option of a select field, by its sort key. */
+  optionCounts: { fieldId: number; key: string; count: number };
   itemFiles: ItemFileRow;
 }

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { preparedShapes, type Slots } from '../../db/prepared-shapes';
 import { conditionsOn, matches, type Selection, type SelectionShape } from './item-selection';
-import { hasLinks, ITEM_COLUMNS, type StoredItem } from './items.repository';
+import { packedItem, unpackItem, type PackedItem, type StoredItem } from './items.repository';
 
 export interface Order {
   fieldId: number;
@@ -19,10 +19,10 @@ interface OrderShape extends SelectionShape {
 
 const NEWEST: Order = { fieldId: 0, linkKey: null, direction: 'desc' };
 
+type Query<Row> = (db: Db, selection: Selection, order: Order, offset?: number) => Promise<Row[]>;
+
 /** Runs a statement that is written once for each shape of selection and order. */
-function statement<Row>(
-  write: (shape: OrderShape, values: Slots) => RawBuilder<Row>,
-): (db: Db, selection: Selection, order: Order, offset?: number) => Promise<Row[]> {
+function statement<Row>(write: (shape: OrderShape, values: Slots) => RawBuilder<Row>): Query<Row> {
   const run = preparedShapes((db, shape: OrderShape, values) => ({
     compile: () => write(shape, values).compile(db),
   }));
@@ -34,6 +34,13 @@ function statement<Row>(
     );
 }
 
+function pageStatement(
+  write: (shape: OrderShape, values: Slots) => RawBuilder<PackedItem>,
+): Query<StoredItem> {
+  const run = statement(write);
+  return async (...query) => (await run(...query)).map(unpackItem);
+}
+
 const byKey = ({ direction }: OrderShape): RawBuilder<unknown> =>
   sql.raw(`"key" ${direction} nulls last, "no" ${direction}`);
 
@@ -42,8 +49,8 @@ const pageFrom = (
   numbers: RawBuilder<unknown>,
   orderBy: RawBuilder<unknown>,
   { offset }: Slots,
-): RawBuilder<StoredItem> => sql`
-  select ${sql.join(ITEM_COLUMNS.map(column => sql.ref(column)))}, ${hasLinks} as "hasLinks"
+): RawBuilder<PackedItem> => sql`
+  select ${packedItem} as packed
   from (${numbers} order by ${orderBy} limit ${sql.lit(PAGE_SIZE)} offset ${offset}) as page
   join items using ("no") order by ${orderBy}`;
 
@@ -56,7 +63,7 @@ const filled = (shape: OrderShape, values: Slots): RawBuilder<unknown> => sql`
   select "itemNo" as "no", "key" from "itemKeys" as sorted
   where "fieldId" = ${values.fieldId} and ${conditionsOn(sql`sorted."itemNo"`, shape, values)}`;
 
-const newest = statement((shape, values) =>
+const newest = pageStatement((shape, values) =>
   pageFrom(matches(shape, values), sql`"no" desc`, values),
 );
 
@@ -64,7 +71,7 @@ export const newestPage = (db: Db, selection: Selection, offset: number): Promis
   newest(db, selection, NEWEST, offset);
 
 /** Sorts all the matches, which suits a few. */
-export const gatheredPage = statement((shape, values) =>
+export const gatheredPage = pageStatement((shape, values) =>
   pageFrom(
     sql`select "no", ${keyOfMatch(shape, values)} as "key" from (${matches(shape, values)}) as found`,
     byKey(shape),
@@ -73,7 +80,7 @@ export const gatheredPage = statement((shape, values) =>
 );
 
 /** Walks the field's index until the page is full, which suits many matches. Skips empty fields. */
-export const indexedPage = statement((shape, values) =>
+export const indexedPage = pageStatement((shape, values) =>
   pageFrom(
     filled(shape, values),
     sql.raw(`"key" ${shape.direction}, "no" ${shape.direction}`),
@@ -82,7 +89,7 @@ export const indexedPage = statement((shape, values) =>
 );
 
 /** The matches that `indexedPage` skips. */
-export const blankPage = statement((shape, values) =>
+export const blankPage = pageStatement((shape, values) =>
   pageFrom(
     sql`select "no" from (${matches(shape, values)}) as found where not exists ${keyOfMatch(shape, values)}`,
     sql.raw(`"no" ${shape.direction}`),

@@ -4,11 +4,7 @@ import { preparedShapes, type Slots } from '../../db/prepared-shapes';
 import { numberedSearch } from '../../db/search/numbered-index';
 import { ITEM_SEARCH } from '../../db/tables/records';
 import { itemRange, type StoredSet } from '../record-sets/record-sets.repository';
-
-export interface Filter {
-  fieldId: number;
-  key: string;
-}
+import type { Option } from './item-keys';
 
 /** What decides the text of a selection's SQL. */
 export interface SelectionShape {
@@ -30,9 +26,9 @@ type Sql = RawBuilder<unknown>;
 export function selectionOf(
   dialect: Dialect,
   set: StoredSet,
-  filters: Filter[],
+  filters: Option[],
   words: string[],
-  useSearchIndex = false,
+  useSearchIndex: boolean,
 ): Selection {
   const { lookUp, toPattern } = numberedSearch[dialect];
   const lookedUp = words.filter(word => useSearchIndex && lookUp?.takes(word));

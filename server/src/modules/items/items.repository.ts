@@ -1,53 +1,66 @@
-import { searchTextOf, sortKeyOf, type StoredValues } from '@ecm/core/records';
+import { searchTextOf, type StoredValues } from '@ecm/core/records';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { preparedShapes } from '../../db/prepared-shapes';
 import type { ItemRow } from '../../db/tables/records';
-import { fieldIdOf, type StoredSet } from '../record-sets/record-sets.repository';
+import type { StoredSet } from '../record-sets/record-sets.repository';
+import { addKeys, dropKeys } from './item-keys';
 
-/** An entry as it is read. `hasLinks` spares most reads the look at files and their rights. */
-export type StoredItem = Omit<ItemRow, 'searchText'> & { hasLinks: boolean | 0 | 1 };
+export interface StoredItem extends Omit<ItemRow, 'data' | 'searchText'> {
+  data: StoredValues;
+  /** Spares most reads the look at files and their rights. */
+  hasLinks: boolean;
+}
 export type NamedItem = StoredItem & { createdByName: string; updatedByName: string };
 
-export const ITEM_COLUMNS = [
-  'items.no',
-  'items.id',
-  'items.recordSetId',
-  'items.data',
-  'items.version',
-  'items.createdBy',
-  'items.createdAt',
-  'items.updatedBy',
-  'items.updatedAt',
-] as const;
+export type PackedItem = { packed: string };
 
-export const hasLinks = sql<
-  StoredItem['hasLinks']
->`exists (select 1 from "itemFiles" where "itemNo" = "items"."no")`;
+/**
+ * A row of `items` as one JSON text, which a driver hands over far quicker than ten columns.
+ * Ids and instants are the server's own and need no escaping.
+ */
+export const packedItem = sql.raw<string>(`
+  '["' || items.id || '","' || "recordSetId" || '",' || "no" || ',' || "version" || ',"' ||
+  "createdBy" || '","' || items."createdAt" || '","' || "updatedBy" || '","' || "updatedAt" || '",' ||
+  case when exists (select 1 from "itemFiles" where "itemNo" = "no") then 'true,' else 'false,' end ||
+  "data" || ']'`);
+
+export function unpackItem({ packed }: PackedItem): StoredItem {
+  const [id, recordSetId, no, version, createdBy, createdAt, updatedBy, updatedAt, hasLinks, data] =
+    JSON.parse(packed);
+  return {
+    id,
+    recordSetId,
+    no,
+    version,
+    createdBy,
+    createdAt,
+    updatedBy,
+    updatedAt,
+    hasLinks,
+    data,
+  };
+}
 
 const selectItem = prepared((db, { id }: { id: string }) =>
   db
     .selectFrom('items')
     .innerJoin('users as creator', 'creator.id', 'items.createdBy')
     .innerJoin('users as changer', 'changer.id', 'items.updatedBy')
-    .select([...ITEM_COLUMNS, hasLinks.as('hasLinks')])
+    .select(packedItem.as('packed'))
     .select(['creator.displayName as createdByName', 'changer.displayName as updatedByName'])
     .where('items.id', '=', id),
 );
 
-export const findItem = async (db: Db, id: string): Promise<NamedItem | undefined> =>
-  (await selectItem(db, { id }))[0];
-
-/** Whether any entry has a value in the field, or the value with this sort key. */
-export async function hasKeys(db: Db, fieldId: number, key?: string): Promise<boolean> {
-  const inField = db
-    .selectFrom('itemKeys')
-    .select('itemNo')
-    .where('fieldId', '=', fieldId)
-    .limit(1);
-  const rows = await (key === undefined ? inField : inField.where('key', '=', key)).execute();
-  return rows.length > 0;
+export async function findItem(db: Db, id: string): Promise<NamedItem | undefined> {
+  const [row] = await selectItem(db, { id });
+  return (
+    row &&
+    Object.assign(unpackItem(row), {
+      createdByName: row.createdByName,
+      updatedByName: row.updatedByName,
+    })
+  );
 }
 
 const upsertItem = prepared((db, row: { [Column in keyof ItemRow]: ItemRow[Column] }) => {
@@ -59,41 +72,17 @@ const upsertItem = prepared((db, row: { [Column in keyof ItemRow]: ItemRow[Colum
     .onConflict(conflict => conflict.column('no').doUpdateSet(change));
 });
 
-const deleteKeys = prepared((db, { no }: { no: number }) =>
-  db.deleteFrom('itemKeys').where('itemNo', '=', no),
-);
-
-const insertKeys = preparedShapes((db, count: number, values) =>
-  db.insertInto('itemKeys').values(
-    Array.from({ length: count }, (_, index) => ({
-      fieldId: sql<number>`${values[`field${index}`]}`,
-      key: sql<string>`${values[`key${index}`]}`,
-      itemNo: sql<number>`${values.no}`,
-    })),
-  ),
-);
-
-/** Inserts or replaces an entry, with the search text and sort keys that follow from `stored`. */
-export async function saveItem(
-  trx: Db,
-  set: StoredSet,
-  item: StoredItem,
-  stored: StoredValues,
-): Promise<void> {
-  await upsertItem(trx, { ...item, searchText: searchTextOf(set.fields, stored) });
+/** Inserts or replaces an entry, with the search text and sort keys that follow from its values. */
+export async function saveItem(trx: Db, set: StoredSet, item: StoredItem): Promise<void> {
+  const searchText = searchTextOf(set.fields, item.data);
+  await upsertItem(trx, { ...item, data: JSON.stringify(item.data), searchText });
   if (item.version > 1) {
-    await deleteKeys(trx, { no: item.no });
+    await dropKeys(trx, item.no);
   }
-  const values: Record<string, string | number> = { no: item.no };
-  let count = 0;
-  for (const field of set.fields) {
-    const value = stored[field.key];
-    if (value !== undefined) {
-      values[`field${count}`] = fieldIdOf(set, field);
-      values[`key${count++}`] = sortKeyOf(field.type, value);
-    }
-  }
-  if (count > 0) {
-    await insertKeys(trx, count, values);
-  }
+  await addKeys(trx, set, item.no, item.data);
+}
+
+export async function removeItem(trx: Db, no: number): Promise<void> {
+  await dropKeys(trx, no);
+  await trx.deleteFrom('items').where('no', '=', no).execute();
 }

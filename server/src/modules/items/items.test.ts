@@ -58,6 +58,19 @@ describe('entries', () => {
     expect((await ok(admin.get(`/items/${id}`))).values).toEqual({ number: '1', amount: '5.00' });
   });
 
+  it("keeps each option's total true through changes and deletions", async () => {
+    const { admin } = await startServer();
+    const set = await addRecordSet(admin);
+    const [paid, deleted] = await Promise.all(
+      [1, 2, 3].map(() => set.add({ number: '1', status: 'Open' })),
+    );
+    await ok(admin.patch(`/items/${paid.id}`, { values: { status: 'Paid' }, version: 1 }));
+    await ok(admin.delete(`/items/${deleted.id}`));
+    for (const status of ['Open', 'Paid']) {
+      expect(await set.list({ 'filter[status]': status })).toMatchObject({ total: 1, items: [{}] });
+    }
+  });
+
   it('lets a member read but not write', async () => {
     const { admin, addUser } = await startServer();
     const member = await addUser('member');

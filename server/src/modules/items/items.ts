@@ -14,7 +14,7 @@ import type { StoredSet } from '../record-sets/record-sets.repository';
 import { requireSet, type Right } from '../record-sets/set-access';
 import type { Actor } from '../sessions/actor';
 import { claimItemNo, uncountItem } from './item-counts';
-import { findItem, saveItem, type NamedItem } from './items.repository';
+import { findItem, removeItem, saveItem, type NamedItem } from './items.repository';
 import { toItemDetail } from './present-items';
 
 export interface Entry {
@@ -53,7 +53,7 @@ export async function writeVersion(
   now: Date,
 ): Promise<ItemDetail> {
   const links = (await linksOf(trx, actor, [item])).get(item.no) ?? [];
-  const current = { ...(JSON.parse(item.data) as StoredValues), ...fieldFiles(links) };
+  const current = { ...item.data, ...fieldFiles(links) };
   const stored = revise(current, links);
 
   const inFields: Record<string, string> = {};
@@ -65,13 +65,13 @@ export async function writeVersion(
   }
   const next: NamedItem = {
     ...item,
-    data: JSON.stringify(stored),
+    data: stored,
     version: item.version + 1,
     updatedBy: actor.userId,
     updatedByName: actor.displayName,
     updatedAt: now.toISOString(),
   };
-  await saveItem(trx, set, next, stored);
+  await saveItem(trx, set, next);
   next.hasLinks = await relink(trx, actor, item.no, links, { inFields, fileIds });
   return toItemDetail(trx, actor, set, next);
 }
@@ -89,7 +89,7 @@ export async function createItem(
     no: await claimItemNo(trx, set),
     id: randomUUID(),
     recordSetId,
-    data: '{}',
+    data: {},
     hasLinks: false,
     version: 0,
     createdBy: actor.userId,
@@ -118,7 +118,7 @@ export async function changeItem(
 
 /** The entry's links go with it, and its files stay. */
 export async function deleteItem(trx: Db, actor: Actor, id: string): Promise<void> {
-  const { set } = await requireItem(trx, actor, id, 'write');
-  await trx.deleteFrom('items').where('id', '=', id).execute();
+  const { set, item } = await requireItem(trx, actor, id, 'write');
+  await removeItem(trx, item.no);
   await uncountItem(trx, set);
 }

@@ -5,7 +5,7 @@ import type { Db } from '../../db/database';
 import type { Caller } from '../../http/route';
 import { fieldIdOf, type StoredSet } from '../record-sets/record-sets.repository';
 import { requireSet } from '../record-sets/set-access';
-import { countMatches, selectionOf, type Filter, type Selection } from './item-selection';
+import { countMatches, selectionOf, type Selection } from './item-selection';
 import {
   blankPage,
   countFilled,
@@ -14,6 +14,7 @@ import {
   newestPage,
   type Order,
 } from './item-pages';
+import { entriesWith, type Option } from './item-keys';
 import type { StoredItem } from './items.repository';
 import { toRecordItems } from './present-items';
 import { refreshSearch } from './refresh-search';
@@ -29,7 +30,7 @@ function requireField(set: StoredSet, key: string, parameter: string): NumberedF
   return field;
 }
 
-function filtersOf(set: StoredSet, filter: ItemQuery['filter'] = {}): Filter[] {
+function filtersOf(set: StoredSet, filter: ItemQuery['filter'] = {}): Option[] {
   return Object.entries(filter).flatMap(([key, option]) => {
     const field = requireField(set, key, `filter.${key}`);
     if (field.type !== 'select') {
@@ -52,7 +53,7 @@ function orderOf(set: StoredSet, sort: string): Order {
 async function select(
   { db, context }: Caller,
   set: StoredSet,
-  filters: Filter[],
+  filters: Option[],
   words: string[],
 ): Promise<{ selection: Selection; total?: number }> {
   const { dialect } = context.database;
@@ -60,7 +61,7 @@ async function select(
   for (const filter of filters) {
     counted.push({
       filter,
-      count: await countMatches(db, selectionOf(dialect, set, [filter], [])),
+      count: await entriesWith(db, filter),
     });
   }
   counted.sort((a, b) => a.count - b.count);

@@ -7,6 +7,7 @@ import {
   type StoredValues,
 } from '@ecm/core/records';
 import type { Db } from '../../db/database';
+import type { ItemRow } from '../../db/tables/records';
 import { toFileItems } from '../files/add-file';
 import { linksOf, openFiles, type Link } from '../links/links.repository';
 import type { StoredSet } from '../record-sets/record-sets.repository';
@@ -14,7 +15,7 @@ import type { Actor } from '../sessions/actor';
 import type { NamedItem, StoredItem } from './items.repository';
 
 function toRecordItem(set: StoredSet, item: StoredItem, links: Link[] = []): RecordItem {
-  const stored = JSON.parse(item.data) as StoredValues;
+  const stored = links.length > 0 ? { ...item.data } : item.data;
   const fileIds: string[] = [];
   for (const { fieldKey, fileId, isOpen } of links) {
     if (isOpen) {
@@ -68,7 +69,7 @@ export async function toItemDetail(
 export function toItemSummary(
   actor: Actor,
   set: StoredSet,
-  item: Pick<StoredItem, 'id' | 'data' | 'updatedAt'>,
+  item: Pick<ItemRow, 'id' | 'data' | 'updatedAt'>,
 ): ItemSummary {
   const values = sendValues(set.fields, JSON.parse(item.data) as StoredValues);
   return {

@@ -1,7 +1,7 @@
 import { searchTextOf, type StoredValues } from '@ecm/core/records';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { prepared } from '../../db/prepared';
 import {
   findSet,
   itemRange,
@@ -10,11 +10,17 @@ import {
 } from '../record-sets/record-sets.repository';
 
 /** Entries for each write: few enough that other requests are served in between. */
-const BATCH = 200;
+const BATCH = 500;
 
-const updateSearchText = prepared((db, { no, searchText }: { no: number; searchText: string }) =>
-  db.updateTable('items').set({ searchText }).where('no', '=', no),
-);
+/** One statement for all, since SQLite's search index writes itself out after each statement. */
+async function updateSearchTexts(
+  trx: Db,
+  rows: Array<{ no: number; text: string }>,
+): Promise<void> {
+  const tuples = rows.map(row => sql`(cast(${row.no} as bigint), ${row.text})`);
+  await sql`update items set "searchText" = fresh.column2
+    from (values ${sql.join(tuples)}) as fresh where "no" = fresh.column1`.execute(trx);
+}
 
 /** Rewrites one batch, and tells whether there are more. */
 async function refreshBatch(trx: Db, id: string): Promise<boolean> {
@@ -30,11 +36,12 @@ async function refreshBatch(trx: Db, id: string): Promise<boolean> {
     .orderBy('no')
     .limit(BATCH)
     .execute();
-  for (const row of rows) {
-    const searchText = searchTextOf(set.fields, JSON.parse(row.data) as StoredValues);
-    if (searchText !== row.searchText) {
-      await updateSearchText(trx, { no: row.no, searchText });
-    }
+  const changed = rows.flatMap(({ no, data, searchText }) => {
+    const text = searchTextOf(set.fields, JSON.parse(data) as StoredValues);
+    return text === searchText ? [] : { no, text };
+  });
+  if (changed.length > 0) {
+    await updateSearchTexts(trx, changed);
   }
   const searchStaleAfter = rows[BATCH - 1]?.no ?? null;
   await trx.updateTable('recordSets').set({ searchStaleAfter }).where('id', '=', id).execute();

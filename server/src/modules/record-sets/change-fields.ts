@@ -1,7 +1,7 @@
 import { Problem } from '@ecm/core/problems';
 import { redesign, sortKeyOf, type FieldDraft, type NumberedField } from '@ecm/core/records';
 import type { Db } from '../../db/database';
-import { hasKeys } from '../items/items.repository';
+import { entriesWith, forgetUnusedOptions, hasKeys } from '../items/item-keys';
 import { hasFieldLinks, hideFieldLinks } from '../links/links.repository';
 import { fieldIdOf, itemRange, type StoredSet } from './record-sets.repository';
 
@@ -13,7 +13,8 @@ const hasValues = (trx: Db, set: StoredSet, field: NumberedField): Promise<boole
 async function retiredInUse(trx: Db, set: StoredSet, field: NumberedField): Promise<string[]> {
   const inUse = [];
   for (const option of field.retiredOptions) {
-    if (await hasKeys(trx, fieldIdOf(set, field), sortKeyOf('select', option))) {
+    const key = sortKeyOf('select', option);
+    if ((await entriesWith(trx, { fieldId: fieldIdOf(set, field), key })) > 0) {
       inUse.push(option);
     }
   }
@@ -40,5 +41,6 @@ export async function changeFields(
       changed.searchStaleAfter = itemRange(set).after;
     }
   }
+  await forgetUnusedOptions(trx);
   return changed;
 }

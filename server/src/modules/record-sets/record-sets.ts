@@ -10,6 +10,7 @@ import {
   type RecordSetChange,
 } from '@ecm/core/records';
 import type { Db } from '../../db/database';
+import { forgetUnusedOptions } from '../items/item-keys';
 import type { Actor } from '../sessions/actor';
 import { changeFields } from './change-fields';
 import {
@@ -71,5 +72,6 @@ export async function deleteSet(trx: Db, id: string): Promise<void> {
     throw new Problem('record_set_not_empty');
   }
   await trx.deleteFrom('recordSets').where('id', '=', id).execute();
+  await forgetUnusedOptions(trx);
   await forgetAccess(trx, id);
 }
