@@ -2,3 +2,4 @@ export * from './client';
 export * from './places';
 export * from './test-server';
 export * from './upload';
+export * from './folders';
