@@ -1,1 +1,6 @@
+export * from './address';
+export * from './links';
 export * from './problems';
+export * from './profiles';
+export * from './test-server';
+export * from './verdict';

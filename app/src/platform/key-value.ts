@@ -1,0 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+export const profileStorage = createAsyncStorage('profiles');
+export const cacheStorage = createAsyncStorage('cache');
