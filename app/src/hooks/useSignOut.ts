@@ -11,7 +11,7 @@ export function useSignOut(): () => Promise<void> {
   return async () => {
     const count = await countUnsent(scope ? [scope] : []);
     await dialogs.confirm({
-      title: t('signOut.title', { label: profile?.label }),
+      title: t('signOut.title', { label: profile?.label ?? '' }),
       icon: 'logout',
       consequences: [...(count > 0 ? [t('signOut.unsent', { count })] : []), t('signOut.wipes')],
       confirmLabel: t(count > 0 ? 'signOut.discard' : 'signOut.action'),

@@ -1,10 +1,11 @@
 import { isPlainObject } from '@reduxjs/toolkit';
-import type { BaseQueryApi } from '@reduxjs/toolkit/query';
+import type { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query';
 import { apiError, isWithdrawn, toApiError, type ApiError } from '@services/api-error';
 import { cacheService } from '@services/cache.service';
 import { selectOffline, selectScope, type SessionRoot } from '@store/session.selectors';
 
-type Answer<Result> = { data: Result; error?: undefined } | { error: ApiError; data?: undefined };
+type Answer<Result> = QueryReturnValue<Result, ApiError, never>;
+type ArgOf<Args extends unknown[]> = Args extends [] ? void : Args[0];
 
 const settle = <Result>(run: () => Promise<Result>): Promise<Answer<Result>> =>
   Promise.resolve()
@@ -46,11 +47,16 @@ async function throughCache<Result>(
 
 /** Makes a service call an endpoint's `queryFn`. A query's reply is kept for reading offline. */
 export const call =
-  <Result, Arg = void>(run: (arg: Arg) => Promise<Result>, { keepOffline = true } = {}) =>
-  (arg: Arg, { type, endpoint, getState }: BaseQueryApi): Promise<Answer<Result>> =>
-    type === 'query' && keepOffline
-      ? throughCache(() => run(arg), keyOf(endpoint, arg), getState as () => SessionRoot)
-      : settle(() => run(arg));
+  <Result, Args extends [arg?: unknown]>(
+    serviceCall: (...args: Args) => Promise<Result>,
+    { keepOffline = true } = {},
+  ) =>
+  (arg: ArgOf<Args>, { type, endpoint, getState }: BaseQueryApi): Promise<Answer<Result>> => {
+    const run = (): Promise<Result> => serviceCall(...([arg] as Args));
+    return type === 'query' && keepOffline
+      ? throughCache(run, keyOf(endpoint, arg), getState as () => SessionRoot)
+      : settle(run);
+  };
 
 /** The same for two arguments that differ only in the order of their keys. */
 const keyOf = (endpoint: string, arg: unknown): string =>
