@@ -1,5 +1,6 @@
 import { centredColumn, space, TARGET, themedStyles, u } from '@theme';
-import { useContext, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, type IconButtonProps } from '@components/buttons/IconButton';
@@ -48,6 +49,12 @@ function Bar({ title, subtitle, actions }: BarProps) {
 export function Frame({ bar, footer, children, ...barProps }: FrameProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const { title } = barProps;
+
+  // A browser shows it on the tab and in its history.
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {bar ?? <Bar {...barProps} />}

@@ -1,0 +1,79 @@
+import { DialogProvider, ToastProvider } from '@components';
+import { DarkTheme, DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { schemes, useColors } from '@theme';
+import { useEffect, useMemo, useState, type ComponentType } from 'react';
+import { DrawerLayout } from './DrawerLayout';
+import { destinationOf, linkingFor, type Destination } from './links';
+import { routesFor, type Audience } from './routeTable';
+import { ScreenSetting } from './ScreenSetting';
+import type { RouteName } from './types';
+
+export interface ScreenStackProps {
+  audience: Audience;
+  /** The screens that it starts with, from the bottom up. */
+  start: RouteName[];
+  /** The link that the app was opened with, until a stack has followed it. */
+  launchLink?: string;
+  onLinkFollowed: () => void;
+  followsLinks: boolean;
+}
+
+const Stack = createNativeStackNavigator<ParamListBase>();
+
+const documentTitle = {
+  formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · ECM` : 'ECM'),
+};
+
+/** A linked screen sits on the first one, so that going back leads somewhere. */
+function firstRoutes(start: RouteName[], linked?: Destination): Destination[] {
+  const routes = start.map(name => ({ name }));
+  return linked ? [...routes.slice(0, 1).filter(({ name }) => name !== linked.name), linked] : routes;
+}
+
+export function ScreenStack({ audience, start, launchLink, onLinkFollowed, followsLinks }: ScreenStackProps) {
+  const colors = useColors();
+  const routes = useMemo(() => routesFor(audience), [audience]);
+  const linking = useMemo(() => linkingFor(routes, followsLinks), [routes, followsLinks]);
+  const [linked] = useState(() => (launchLink ? destinationOf(launchLink, routes) : undefined));
+  const [initialState] = useState(() => ({ routes: firstRoutes(start, linked) }));
+  const signedIn = audience !== 'guest';
+
+  // A guest's stack leaves a link that it cannot open to the stack that follows sign-in.
+  useEffect(() => {
+    if (linked || signedIn) {
+      onLinkFollowed();
+    }
+  }, [linked, signedIn, onLinkFollowed]);
+
+  const theme = useMemo(() => {
+    const base = colors === schemes.dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [colors]);
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} initialState={initialState} documentTitle={documentTitle}>
+      <ToastProvider>
+        <DialogProvider>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            layout={signedIn ? ({ state, navigation, children }) => <DrawerLayout state={state} dispatch={navigation.dispatch}>{children}</DrawerLayout> : undefined}
+          >
+            {Object.entries(routes).map(([name, { screen, kind }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={screen as ComponentType}
+                layout={({ children }) => <ScreenSetting kind={kind}>{children}</ScreenSetting>}
+                options={{ animation: ANIMATIONS[kind] }}
+              />
+            ))}
+          </Stack.Navigator>
+        </DialogProvider>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}
+
+/** A form is no native modal, which would cover the sign-in screen when a session expires. */
+const ANIMATIONS = { top: 'fade', detail: 'default', form: 'slide_from_bottom' } as const;
