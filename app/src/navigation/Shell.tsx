@@ -19,22 +19,23 @@ function SignedInStack(props: Omit<ScreenStackProps, 'start'>) {
  * finds them as they were. Another user or server changes the key and starts afresh.
  */
 export function Shell({ openedWith }: { openedWith?: string }) {
-  const { profile, me, signedIn } = useSession();
+  const { status, scope, profile, me } = useSession();
+  const signedIn = status === 'signedIn';
   const [launchLink, setLaunchLink] = useState(openedWith);
   const onLinkFollowed = useCallback(() => setLaunchLink(undefined), []);
   const link = { launchLink, onLinkFollowed };
 
-  const owner = profile && me && `${profile.id} ${me.id}`;
+  // A session that had already expired at the start has no screens to keep.
   const [mountedFor, setMountedFor] = useState<string>();
-  if (mountedFor !== owner && (signedIn || mountedFor)) {
-    setMountedFor((signedIn && owner) || undefined);
+  if (mountedFor !== scope && (signedIn || mountedFor)) {
+    setMountedFor(signedIn ? scope : undefined);
   }
-  const mounted = Boolean(owner) && mountedFor === owner;
+  const mounted = scope !== undefined && mountedFor === scope;
 
   return (
     <>
       {mounted && (
-        <View key={owner} aria-hidden={!signedIn} style={signedIn ? styles.shown : styles.covered}>
+        <View key={scope} aria-hidden={!signedIn} style={signedIn ? styles.shown : styles.covered}>
           <CoveredContext value={!signedIn}>
             <SignedInStack {...link} audience={me?.role.isAdmin ? 'admin' : 'member'} followsLinks={signedIn} />
           </CoveredContext>

@@ -1,3 +1,4 @@
+import { APP_SCHEME } from '@ecm/core/connect';
 import { basePath } from '@platform/basePath';
 import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import type { Routes } from './routeTable';
@@ -6,8 +7,6 @@ export interface Destination {
   name: string;
   params?: object;
 }
-
-const APP_SCHEME = 'ecm://';
 
 const configOf = (routes: Routes) => ({
   screens: Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path])),
