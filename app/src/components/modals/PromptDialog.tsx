@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { z } from 'zod';
 import { Button } from '@components/buttons/Button';
 import type { IconName } from '@components/common/Icon';
-import { TextField } from '@components/inputs/TextField';
+import { TextField, type TextFieldProps } from '@components/inputs/TextField';
 import { Dialog } from './Dialog';
 import type { Asking } from './types';
 import { useAttempt } from './useAttempt';
@@ -14,6 +14,7 @@ export interface Prompt {
   title: string;
   label: string;
   initial?: string;
+  kind?: TextFieldProps['kind'];
   schema?: z.ZodType<string>;
   confirmLabel?: string;
   icon?: IconName;
@@ -26,6 +27,7 @@ const anyLine = lineSchema(255);
 export function PromptDialog({
   label,
   initial = '',
+  kind,
   schema = anyLine,
   confirmLabel,
   icon = 'pencil-outline',
@@ -60,7 +62,7 @@ export function PromptDialog({
   return (
     <Dialog {...dialog} icon={icon} onClose={cancel} footer={footer}>
       <TextField
-        autoFocus
+        autoFocus kind={kind}
         label={label}
         value={text}
         onChange={setText}

@@ -1,4 +1,7 @@
 import type { Strings } from '@i18n';
+import { dashboardStrings } from './dashboard';
+import { aboutStrings, licenceStrings, settingsStrings } from './settings';
+import { roleStrings, tokenStrings, userStrings } from './users';
 
 export const accountsStrings = {
   builtInRoles: {
@@ -6,4 +9,11 @@ export const accountsStrings = {
     editor: ['Editor', 'Bearbeiter', 'Éditeur', 'Editor'],
     administrator: ['Administrator', 'Administrator', 'Administrateur', 'Administrador'],
   },
+  dashboard: dashboardStrings,
+  settings: settingsStrings,
+  about: aboutStrings,
+  licence: licenceStrings,
+  users: userStrings,
+  roles: roleStrings,
+  tokens: tokenStrings,
 } satisfies Strings;

@@ -31,6 +31,8 @@ export const commonStrings = {
     clear: ['Clear {{name}}', '{{name}} leeren', 'Effacer {{name}}', 'Borrar {{name}}'],
     clearSearch: ['Clear text', 'Text löschen', 'Effacer le texte', 'Borrar texto'],
     dismiss: ['Dismiss', 'Ausblenden', 'Masquer', 'Ocultar'],
+    copy: ['Copy', 'Kopieren', 'Copier', 'Copiar'],
+    copied: ['Copied', 'Kopiert', 'Copié', 'Copiado'],
     loading: ['Loading', 'Wird geladen', 'Chargement', 'Cargando'],
     offline: ['Offline', 'Offline', 'Hors ligne', 'Sin conexión'],
     offlineHint: [

@@ -1,0 +1,27 @@
+import type { Strings } from '@i18n';
+
+export const dashboardStrings = {
+  greeting: ['Hello,', 'Guten Tag,', 'Bonjour,', 'Hola,'],
+  search: ['Search files', 'Dateien suchen', 'Rechercher des fichiers', 'Buscar archivos'],
+  glance: ['At a glance', 'Auf einen Blick', 'En un coup d’œil', 'De un vistazo'],
+  entries: ['Entries', 'Einträge', 'Fiches', 'Entradas'],
+  files: ['Files', 'Dateien', 'Fichiers', 'Archivos'],
+  pending_one: ['{{count}} vacation request', '{{count}} Urlaubsantrag', '{{count}} demande de congé', '{{count}} solicitud de vacaciones'],
+  pending_other: ['{{count}} vacation requests', '{{count}} Urlaubsanträge', '{{count}} demandes de congé', '{{count}} solicitudes de vacaciones'],
+  pendingHint: ['To decide: {{names}}', 'Zu entscheiden: {{names}}', 'À traiter : {{names}}', 'Por decidir: {{names}}'],
+  nonePending: ['No vacation request is waiting', 'Kein Urlaubsantrag offen', 'Aucune demande de congé en attente', 'Ninguna solicitud de vacaciones pendiente'],
+  inbox: ['Inbox', 'Eingang', 'Réception', 'Bandeja'],
+  unfiled: ['to be filed', 'noch abzulegen', 'à classer', 'por archivar'],
+  allFiled: ['All filed', 'Alles abgelegt', 'Tout est classé', 'Todo archivado'],
+  seats: ['of {{limit}} in the licence', 'von {{limit}} der Lizenz', 'sur {{limit}} dans la licence', 'de {{limit}} en la licencia'],
+  nextEvents: ['Next events', 'Nächste Termine', 'Prochains événements', 'Próximos eventos'],
+  seeAll: ['See all', 'Alle ansehen', 'Tout voir', 'Ver todo'],
+  nothingPlanned: ['Nothing planned', 'Nichts geplant', 'Rien de prévu', 'Nada planeado'],
+  nothingPlannedHint: ['Add an appointment in the calendar.', 'Tragen Sie im Kalender einen Termin ein.', 'Ajoutez un rendez-vous au calendrier.', 'Añada una cita en el calendario.'],
+  recent: ['Recent entries', 'Neueste Einträge', 'Fiches récentes', 'Entradas recientes'],
+  untitled: ['Untitled entry', 'Eintrag ohne Titel', 'Fiche sans titre', 'Entrada sin título'],
+  noEntries: ['No entries yet', 'Noch keine Einträge', 'Aucune fiche pour l’instant', 'Aún no hay entradas'],
+  noEntriesHint: ['Open a record set from the menu.', 'Öffnen Sie einen Datenbestand im Menü.', 'Ouvrez un registre depuis le menu.', 'Abra un conjunto desde el menú.'],
+  createSetHint: ['Start with invoices, customers or fields of your own.', 'Beginnen Sie mit Rechnungen, Kunden oder eigenen Feldern.', 'Commencez par des factures, des clients ou vos propres champs.', 'Empiece con facturas, clientes o campos propios.'],
+  askForSetHint: ['An administrator sets them up.', 'Ein Administrator richtet sie ein.', 'Un administrateur les met en place.', 'Un administrador los configura.'],
+} satisfies Strings;
