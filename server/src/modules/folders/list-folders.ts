@@ -33,7 +33,7 @@ const selectCounts = prepared(db =>
   db.selectFrom('folders').select(['id', 'fileCount']).where('fileCount', '>', 0),
 );
 
-async function listFolders(db: Db, actor: Actor, inbox: number): Promise<Folder[]> {
+export async function listFolders(db: Db, actor: Actor, inbox: number): Promise<Folder[]> {
   const tree = await readTree(db);
   const rightIn = tree.rightsOf(actor.role);
   const counts = new Map((await selectCounts(db, {})).map(row => [row.id, row.fileCount]));
