@@ -29,6 +29,8 @@ export default defineConfig(({ mode }) => ({
   resolve: {
     extensions,
     alias: [
+      // Its locales and time zones extend the CommonJS build, which must be the only copy.
+      { find: /^moment$/, replacement: 'moment/moment.js' },
       { find: /^react-native$/, replacement: 'react-native-web' },
       {
         find: '@react-native/assets-registry/registry',

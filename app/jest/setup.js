@@ -3,3 +3,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A dropdown opens only once it knows where its control is.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow = report =>
+  report(16, 100, 320, 48);

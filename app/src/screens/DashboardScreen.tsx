@@ -13,7 +13,6 @@ import { useDashboardQuery } from '@store/api/dashboard.api';
 import { useWide } from '@theme';
 import { StyleSheet } from 'react-native';
 import { NextEvents, RecentEntries } from './parts/dashboard/Agenda';
-import { ClockCard } from './parts/schedule/ClockCard';
 
 function Widgets({ dashboard }: { dashboard: Dashboard }) {
   const t = useT();
@@ -25,18 +24,28 @@ function Widgets({ dashboard }: { dashboard: Dashboard }) {
   const figures = [
     { label: t('menu.recordSets'), value: format.number(counts.recordSets) },
     { label: t('dashboard.entries'), value: format.number(counts.items) },
-    { label: t('dashboard.files'), value: format.number(counts.files), onPress: () => navigation.navigate('Files') },
+    {
+      label: t('dashboard.files'),
+      value: format.number(counts.files),
+      onPress: () => navigation.navigate('Files'),
+    },
   ];
   const Columns = wide ? Row : Column;
   return (
     <>
       <Figures caption={t('dashboard.glance')} figures={figures} />
       {administration && <LicenceWarning store={administration.store} />}
-      {administration && <PendingBanner requests={administration.pendingVacations} onPress={() => navigation.navigate('Vacation')} />}
+      {administration && (
+        <PendingBanner
+          requests={administration.pendingVacations}
+          onPress={() => navigation.navigate('Vacation')}
+        />
+      )}
       <Columns gap="gap" style={wide && styles.columns}>
         <Column grow={wide}>
-          <ClockCard state={clock} onPress={() => navigation.navigate('Time')} />
-          {administration && <Administration {...administration} onOpen={screen => navigation.navigate(screen)} />}
+          {administration && (
+            <Administration {...administration} onOpen={screen => navigation.navigate(screen)} />
+          )}
           {wide && !administration && <NextEvents dashboard={dashboard} />}
         </Column>
         <Column grow={wide}>
@@ -53,7 +62,13 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
   const { me } = useSession();
   const { data: store } = useDataStoreQuery();
   const query = useDashboardQuery();
-  const greeting = <Greeting name={me?.displayName ?? ''} organisation={store?.name} onSearch={() => navigation.navigate('Search')} />;
+  const greeting = (
+    <Greeting
+      name={me?.displayName ?? ''}
+      organisation={store?.name}
+      onSearch={() => navigation.navigate('Search')}
+    />
+  );
   return (
     <PageFrame title={t('menu.dashboard')} bar={greeting} query={query}>
       {query.data && <Widgets dashboard={query.data} />}

@@ -1,12 +1,27 @@
-import { Button, FailureView, FormFrame, FormSwitch, FormText, PageFrame, QueryView, Section, useDialogs, useField, useSchemaForm } from '@components';
+import {
+  Button,
+  FailureView,
+  FormFrame,
+  FormSwitch,
+  FormText,
+  PageFrame,
+  Section,
+  useDialogs,
+  useField,
+  useSchemaForm,
+} from '@components';
 import { SetRights } from '@components/accounts/SetRights';
 import { ANY_RECORD_SET, newRoleSchema, type NewRole, type Role } from '@ecm/core/accounts';
 import { useOffline } from '@hooks/useOffline';
 import { useRoleName } from '@hooks/useRoleName';
 import { useT } from '@i18n';
 import type { ScreenProps } from '@navigation/types';
-import { useChangeRoleMutation, useCreateRoleMutation, useDeleteRoleMutation, useRolesQuery } from '@store/api/accounts.api';
-import { useRecordSetsQuery } from '@store/api/records.api';
+import {
+  useChangeRoleMutation,
+  useCreateRoleMutation,
+  useDeleteRoleMutation,
+  useRolesQuery,
+} from '@store/api/accounts.api';
 import { useState } from 'react';
 
 const BLANK: NewRole = {
@@ -21,7 +36,6 @@ function RoleForm({ role, onDone }: { role?: Role; onDone: () => void }) {
   const dialogs = useDialogs();
   const offline = useOffline();
   const roleName = useRoleName();
-  const sets = useRecordSetsQuery();
   const [createRole] = useCreateRoleMutation();
   const [changeRole] = useChangeRoleMutation();
   const [deleteRole] = useDeleteRoleMutation();
@@ -37,8 +51,14 @@ function RoleForm({ role, onDone }: { role?: Role; onDone: () => void }) {
   const permissions = useField(form, 'permissions');
 
   async function remove(id: string): Promise<void> {
-    const question = { title: t('roles.deleteTitle', { name: initial.name }), consequences: [t('roles.deleteHint')], confirmLabel: t('common.delete') };
-    if (await dialogs.confirm({ ...question, danger: true, action: () => deleteRole(id).unwrap() })) {
+    const question = {
+      title: t('roles.deleteTitle', { name: initial.name }),
+      consequences: [t('roles.deleteHint')],
+      confirmLabel: t('common.delete'),
+    };
+    if (
+      await dialogs.confirm({ ...question, danger: true, action: () => deleteRole(id).unwrap() })
+    ) {
       form.reset();
       onDone();
     }
@@ -48,17 +68,35 @@ function RoleForm({ role, onDone }: { role?: Role; onDone: () => void }) {
     <FormFrame title={t(role ? 'roles.edit' : 'roles.add')} form={form}>
       <Section caption={t('users.role')}>
         <FormText form={form} name="name" label={t('common.name')} />
-        <FormSwitch form={form} name="isAdmin" label={t('roles.isAdmin')} hint={t('roles.isAdminHint')} />
-        {!isAdmin && <FormSwitch form={form} name="managesFiles" label={t('roles.managesFiles')} hint={t('roles.managesFilesHint')} />}
+        <FormSwitch
+          form={form}
+          name="isAdmin"
+          label={t('roles.isAdmin')}
+          hint={t('roles.isAdminHint')}
+        />
+        {!isAdmin && (
+          <FormSwitch
+            form={form}
+            name="managesFiles"
+            label={t('roles.managesFiles')}
+            hint={t('roles.managesFilesHint')}
+          />
+        )}
       </Section>
       {!isAdmin && (
         <Section caption={t('menu.recordSets')}>
-          <QueryView query={sets}>
-            <SetRights {...permissions} sets={sets.data ?? []} />
-          </QueryView>
+          <SetRights {...permissions} sets={[]} />
         </Section>
       )}
-      {role && <Button variant="dangerOutline" icon="trash-can-outline" label={t('roles.delete')} disabled={offline} onPress={() => remove(role.id)} />}
+      {role && (
+        <Button
+          variant="dangerOutline"
+          icon="trash-can-outline"
+          label={t('roles.delete')}
+          disabled={offline}
+          onPress={() => remove(role.id)}
+        />
+      )}
     </FormFrame>
   );
 }

@@ -1,5 +1,4 @@
 import { Button, ItemRow, Section } from '@components';
-import { EventRow } from '@components/schedule/EventRow';
 import type { Dashboard } from '@ecm/core/dashboard';
 import { useFormat, useT } from '@i18n';
 import { useNavigation } from '@react-navigation/native';
@@ -14,11 +13,27 @@ export function NextEvents({ dashboard: { events, clock } }: AgendaProps) {
   const navigation = useNavigation();
   const openCalendar = (date?: string) => navigation.navigate('Calendar', { date });
   return (
-    <Section bare caption={t('dashboard.nextEvents')} action={{ label: t('dashboard.seeAll'), onPress: () => openCalendar() }}>
+    <Section
+      bare
+      caption={t('dashboard.nextEvents')}
+      action={{ label: t('dashboard.seeAll'), onPress: () => openCalendar() }}
+    >
       {events.map(event => (
-        <EventRow key={event.id} event={event} timeZone={clock.timeZone} onPress={() => openCalendar(moment.tz(event.start, clock.timeZone).format('YYYY-MM-DD'))} />
+        <ItemRow
+          key={event.id}
+          title={event.title}
+          onPress={() => openCalendar(moment.tz(event.start, clock.timeZone).format('YYYY-MM-DD'))}
+        />
       ))}
-      {events.length === 0 && <ItemRow icon="calendar-blank-outline" tone="neutral" title={t('dashboard.nothingPlanned')} meta={t('dashboard.nothingPlannedHint')} onPress={() => openCalendar()} />}
+      {events.length === 0 && (
+        <ItemRow
+          icon="calendar-blank-outline"
+          tone="neutral"
+          title={t('dashboard.nothingPlanned')}
+          meta={t('dashboard.nothingPlannedHint')}
+          onPress={() => openCalendar()}
+        />
+      )}
     </Section>
   );
 }
@@ -30,14 +45,39 @@ export function RecentEntries({ dashboard: { recentItems, counts, administration
   return (
     <Section bare caption={t('dashboard.recent')}>
       {recentItems.map(({ id, title, recordSetName, updatedAt }) => (
-        <ItemRow key={id} icon="text-box-outline" title={title || t('dashboard.untitled')} meta={`${recordSetName} · ${format.ago(updatedAt)}`} onPress={() => navigation.navigate('RecordDetail', { itemId: id })} />
+        <ItemRow
+          key={id}
+          icon="text-box-outline"
+          title={title || t('dashboard.untitled')}
+          meta={`${recordSetName} · ${format.ago(updatedAt)}`}
+          onPress={() => navigation.navigate('RecordDetail', { itemId: id })}
+        />
       ))}
       {counts.recordSets === 0 && (
-        <ItemRow icon="table-plus" tone="neutral" title={t('menu.noRecordSets')} meta={t(administration ? 'dashboard.createSetHint' : 'dashboard.askForSetHint')}>
-          {administration && <Button variant="outline" icon="plus" label={t('common.create')} onPress={() => navigation.navigate('RecordSetEdit')} />}
+        <ItemRow
+          icon="table-plus"
+          tone="neutral"
+          title={t('menu.noRecordSets')}
+          meta={t(administration ? 'dashboard.createSetHint' : 'dashboard.askForSetHint')}
+        >
+          {administration && (
+            <Button
+              variant="outline"
+              icon="plus"
+              label={t('common.create')}
+              onPress={() => navigation.navigate('RecordSetEdit')}
+            />
+          )}
         </ItemRow>
       )}
-      {counts.recordSets > 0 && recentItems.length === 0 && <ItemRow icon="text-box-outline" tone="neutral" title={t('dashboard.noEntries')} meta={t('dashboard.noEntriesHint')} />}
+      {counts.recordSets > 0 && recentItems.length === 0 && (
+        <ItemRow
+          icon="text-box-outline"
+          tone="neutral"
+          title={t('dashboard.noEntries')}
+          meta={t('dashboard.noEntriesHint')}
+        />
+      )}
     </Section>
   );
 }
