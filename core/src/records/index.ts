@@ -1,4 +1,5 @@
 export * from './design';
+export * from './entry-draft';
 export * from './fields';
 export * from './items';
 export * from './problems';

@@ -1,0 +1,108 @@
+import { canReadSet, canWriteSet, type Role } from '@ecm/core/accounts';
+import { check, type Checked } from '@ecm/core/problems';
+import {
+  newRecordSetSchema,
+  type FieldDraft,
+  type NewRecordSet,
+  type RecordSet,
+  type SetTemplate,
+} from '@ecm/core/records';
+import { useChangeRecordSetMutation, useCreateRecordSetMutation } from '@store/api/records.api';
+import { useState } from 'react';
+import { useSchemaForm, type SchemaForm } from './useSchemaForm';
+
+export type SetRight = 'none' | 'read' | 'write';
+
+/** A field in the designer, with one option on each line. */
+export type FieldInputs = Omit<FieldDraft, 'options'> & { options: string };
+
+export interface DesignValues {
+  name: string;
+  category: string;
+  fields: FieldInputs[];
+  access: Array<{ roleId: string; right: SetRight }>;
+}
+
+export type DesignForm = SchemaForm<DesignValues, NewRecordSet>;
+
+export const BLANK_FIELD: FieldInputs = {
+  label: '',
+  type: 'text',
+  required: false,
+  options: '',
+  showInList: true,
+};
+
+/** A set with no id yet gets what each role has for all sets. */
+const rightOf = (role: Role, recordSetId = ''): SetRight =>
+  canWriteSet(role, recordSetId) ? 'write' : canReadSet(role, recordSetId) ? 'read' : 'none';
+
+function initialValues(roles: Role[], set?: RecordSet, template?: SetTemplate): DesignValues {
+  const start = set ?? template;
+  return {
+    name: start?.name ?? '',
+    category: start?.category ?? '',
+    fields: start?.fields.map(({ key, label, type, required, options, showInList }) => ({
+      key,
+      label,
+      type,
+      required,
+      showInList,
+      options: options.join('\n'),
+    })) ?? [BLANK_FIELD],
+    access: roles
+      .filter(role => !role.isAdmin)
+      .map(role => ({
+        roleId: role.id,
+        right: template?.administratorsOnly ? 'none' : rightOf(role, set?.id),
+      })),
+  };
+}
+
+function checkDesign({ fields, access, ...naming }: DesignValues): Checked<NewRecordSet> {
+  const result = check(newRecordSetSchema, {
+    ...naming,
+    fields: fields.map(field => ({
+      ...field,
+      options: field.type === 'select' ? field.options.split('\n').filter(line => line.trim()) : [],
+    })),
+    access: access.map(({ roleId, right }) => ({
+      roleId,
+      canRead: right !== 'none',
+      canWrite: right === 'write',
+    })),
+  });
+  if (!result.faults) {
+    return result;
+  }
+  // All the options of a field share one input.
+  const faults = Object.entries(result.faults).map(([path, fault]) => [
+    path.replace(/(\.options)\.\d+$/, '$1'),
+    fault,
+  ]);
+  return { faults: Object.fromEntries(faults) };
+}
+
+export function useDesignForm(
+  start: { roles: Role[]; set?: RecordSet; template?: SetTemplate },
+  onSaved: () => void,
+): DesignForm {
+  const [create] = useCreateRecordSetMutation();
+  const [change] = useChangeRecordSetMutation();
+  const [{ set, initial }] = useState(() => ({
+    set: start.set,
+    initial: initialValues(start.roles, start.set, start.template),
+  }));
+
+  const form: DesignForm = useSchemaForm(checkDesign, initial, async design => {
+    // Rights that were left alone are not sent, so they cannot undo a change in the role editor.
+    const access = design.access.filter(
+      (_, index) => form.getValues(`access.${index}.right`) !== initial.access[index]?.right,
+    );
+    await (
+      set ? change({ ...design, access, id: set.id, version: set.version }) : create(design)
+    ).unwrap();
+    onSaved();
+  });
+  return form;
+}
