@@ -2,3 +2,4 @@ export * from './limits';
 export * from './problems';
 export * from './rules';
 export * from './schemas';
+export * from './sending';

@@ -10,4 +10,22 @@ export const uploadsProblems = {
   one_file_only: [422, 'Only a scan may have several files.'],
   too_many_pages: [422, 'A scan has at most {{max}} pages.'],
   content_missing: [500, 'The content of this file is missing from the server’s storage.'],
+  proxy_limit: [
+    0,
+    'A proxy in front of the server refused this size. Ask your administrator to raise its limit.',
+  ],
+  transfer_stalled: [
+    0,
+    'Nothing moved for {{seconds}} seconds. Check your connection and try again.',
+  ],
+  file_unreadable: [0, 'This device could not read the file.'],
+  camera_refused: [
+    0,
+    'ECM may not use the camera. You can allow it in the settings of this device.',
+  ],
+  photos_refused: [
+    0,
+    'ECM may not read your photos. You can allow it in the settings of this device.',
+  ],
+  camera_missing: [0, 'This device has no camera that ECM can use.'],
 } as const satisfies ProblemTable;
