@@ -20,9 +20,10 @@ export interface ServerProfile {
 const PROFILES_KEY = 'ecm.profiles';
 const SESSION_PREFIX = 'ecm.session.';
 
-async function readSession(profileId: string): Promise<Session | undefined> {
+async function readSession({ id, me }: ServerProfile): Promise<Session | undefined> {
   try {
-    return sessionSchema.parse(JSON.parse((await keychain.read(SESSION_PREFIX + profileId)) ?? ''));
+    const session = sessionSchema.parse(JSON.parse((await keychain.read(SESSION_PREFIX + id)) ?? ''));
+    return session.userId === me?.id ? session : undefined;
   } catch {
     // An entry that is missing or cannot be decrypted means signed out.
     return undefined;
@@ -39,10 +40,10 @@ export const profilesService = {
   async load(): Promise<{ profiles: ServerProfile[]; sessions: Record<string, Session> }> {
     const saved = await profileStorage.getItem(PROFILES_KEY);
     if (saved === null) {
-      await removeStraySessions();
+      await removeStraySessions().catch(() => undefined);
     }
     const profiles: ServerProfile[] = JSON.parse(saved ?? '[]');
-    const found = await Promise.all(profiles.map(async ({ id }) => [id, await readSession(id)]));
+    const found = await Promise.all(profiles.map(async profile => [profile.id, await readSession(profile)]));
     return { profiles, sessions: Object.fromEntries(found.filter(([, session]) => session)) };
   },
   save: (profiles: ServerProfile[]) =>

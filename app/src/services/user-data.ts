@@ -27,3 +27,6 @@ export async function countUnsent(scopes: string[]): Promise<number> {
 export async function wipeUserData(scopes: string[]): Promise<void> {
   await Promise.allSettled(scopes.flatMap(scope => keepers.map(async keeper => keeper.wipe(scope))));
 }
+
+export const scopesOf = ({ id, userIds }: { id: string; userIds: string[] }): string[] =>
+  userIds.map(userId => scopeOf(id, userId));

@@ -1,3 +1,4 @@
+import { onChangeElsewhere } from '@platform/key-value';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { api } from './api/base.api';
@@ -6,7 +7,7 @@ import { createStore } from './create-store';
 import { useAppSelector } from './hooks';
 import { watchConnection } from './reconnect';
 import { selectScope } from './session.selectors';
-import { restoreSessions } from './session.thunks';
+import { followOtherTab, restoreSessions } from './session.thunks';
 
 export interface StoreProviderProps {
   children: ReactNode;
@@ -36,7 +37,9 @@ export function StoreProvider({ children }: StoreProviderProps): ReactElement {
   useEffect(() => {
     store.dispatch(restoreSessions());
     const stopWatching = watchConnection(store);
+    const stopFollowing = onChangeElsewhere(() => store.dispatch(followOtherTab()));
     return () => {
+      stopFollowing();
       stopWatching();
       store.dispatch(api.util.resetApiState());
     };

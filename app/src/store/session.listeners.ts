@@ -6,6 +6,7 @@ import { sessionApi } from './api/session.api';
 import { listen, type RootState } from './root';
 import { selectOffline, selectScope, selectStatus } from './session.selectors';
 import { meRefreshed } from './slices/profiles.slice';
+import { restored } from './slices/session.slice';
 
 const { getMe } = sessionApi.endpoints;
 
@@ -14,7 +15,7 @@ const canLoad = (state: RootState): boolean =>
 
 // Marks and results are stored as they change. Saving a form waits for its own write.
 listen({
-  predicate: (_, state, before) => before.session.isRestored && state.profiles !== before.profiles,
+  predicate: (action, state, before) => !restored.match(action) && state.profiles !== before.profiles,
   effect: (_, { getState }) => profilesService.save(getState().profiles),
 });
 

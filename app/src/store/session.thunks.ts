@@ -7,11 +7,26 @@ import { profilesService, type ServerProfile } from '@services/profiles.service'
 import { sessionsService } from '@services/sessions.service';
 import { countUnsent, scopeOf, wipeUserData } from '@services/user-data';
 import type { AppThunk } from './root';
+import { selectActiveProfile } from './session.selectors';
 import { profileChosen } from './slices/profiles.slice';
 import { restored, sessionDropped, signedIn, signedOut } from './slices/session.slice';
 
 export const restoreSessions = (): AppThunk<Promise<void>> => async dispatch => {
-  dispatch(restored(await profilesService.load()));
+  dispatch(restored(await profilesService.load().catch(() => ({ profiles: [], sessions: {} }))));
+};
+
+/** Takes in what another tab has stored. This tab stays on its own server. */
+export const followOtherTab = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const { profiles, sessions } = await profilesService.load();
+  const activeId = selectActiveProfile(getState())?.id;
+  const keepsActive = profiles.some(({ id }) => id === activeId);
+  const ended = Object.keys(getState().session.byProfile).map(id => [id, 'expired']);
+  dispatch(
+    restored({
+      profiles: profiles.map(profile => (keepsActive ? { ...profile, isActive: profile.id === activeId } : profile)),
+      sessions: { ...Object.fromEntries(ended), ...sessions },
+    }),
+  );
 };
 
 /** The cache of whoever signed in before goes. Files that they have not sent wait for them. */

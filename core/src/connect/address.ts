@@ -66,4 +66,6 @@ export const addressSchema = z.string().transform((typed, context) => {
   return baseUrl;
 });
 
-export const hostOf = (baseUrl: string): string => new URL(baseUrl).hostname;
+/** Such an address means another machine on every device. */
+export const isLoopback = (baseUrl: string): boolean =>
+  /^(localhost|127\.[\d.]+|\[::1\])$/.test(new URL(baseUrl).hostname);

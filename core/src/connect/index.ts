@@ -1,4 +1,5 @@
 export * from './address';
+export * from './currencies';
 export * from './links';
 export * from './problems';
 export * from './profiles';

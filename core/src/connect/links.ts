@@ -17,6 +17,7 @@ export interface ServerLink {
 /** A code sits in the fragment, which browsers send to no server and no proxy's log. */
 export const inviteLink = (baseUrl: string, code: string): string => `${baseUrl}/invite#${code}`;
 export const setupLink = (baseUrl: string, code: string): string => `${baseUrl}/setup#${code}`;
+export const connectLink = (baseUrl: string): string => `${baseUrl}/connect`;
 export const caLink = (baseUrl: string): string => `${baseUrl}/ca.crt`;
 
 /** The link that opens the phone app. */

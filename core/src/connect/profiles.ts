@@ -1,14 +1,19 @@
 import { z } from 'zod';
-import { lineSchema } from '../common';
+import { acceptanceSchema, setupSchema } from '../accounts';
+import { tidyLine } from '../common';
 import { addressSchema } from './address';
 
 export const MAX_PROFILES = 50;
 export const MAX_LABEL_LENGTH = 60;
 
 export const profileFormSchema = z.object({
-  label: lineSchema(MAX_LABEL_LENGTH),
+  /** Left empty, it becomes the server's own name. */
+  label: z.string().overwrite(tidyLine).max(MAX_LABEL_LENGTH),
   address: addressSchema,
 });
+
+export const invitationFormSchema = acceptanceSchema.extend({ address: addressSchema });
+export const setupFormSchema = setupSchema.required({ storeName: true }).extend({ address: addressSchema });
 
 interface KnownServer {
   baseUrl: string;

@@ -17,6 +17,8 @@ export type Verdict =
       movedTo?: string;
     };
 
+export type Reachable = Extract<Verdict, { result: 'reachable' }>;
+
 /** What came back. Status 0 is a reply that the browser hides. */
 export interface Reply {
   status: number;

@@ -1,16 +1,17 @@
 import type { Strings } from '@i18n';
+import { certificateStrings } from './certificate';
+import { serverStrings, verdictStrings } from './servers';
+import { signInStrings } from './sign-in';
 
 export { connectProblemStrings } from './connect.problems';
 
 export const connectStrings = {
+  servers: serverStrings,
+  verdict: verdictStrings,
+  certificate: certificateStrings,
+  ...signInStrings,
   signOut: {
     action: ['Sign out', 'Abmelden', 'Se déconnecter', 'Cerrar sesión'],
-    discard: [
-      'Discard and sign out',
-      'Verwerfen und abmelden',
-      'Abandonner et se déconnecter',
-      'Descartar y cerrar sesión',
-    ],
     title: [
       'Sign out of {{label}}?',
       'Von {{label}} abmelden?',

@@ -52,7 +52,7 @@ export const call =
     { keepOffline = true } = {},
   ) =>
   (arg: ArgOf<Args>, { type, endpoint, getState }: BaseQueryApi): Promise<Answer<Result>> => {
-    const run = (): Promise<Result> => serviceCall(...([arg] as Args));
+    const run = (): Promise<Result> => serviceCall(...([arg] as unknown[] as Args));
     return type === 'query' && keepOffline
       ? throughCache(run, keyOf(endpoint, arg), getState as () => SessionRoot)
       : settle(run);

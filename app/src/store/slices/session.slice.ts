@@ -4,7 +4,7 @@ import type { ServerProfile } from '@services/profiles.service';
 
 export const restored = createAction<{
   profiles: ServerProfile[];
-  sessions: Record<string, Session>;
+  sessions: SessionState['byProfile'];
 }>('session/restored');
 
 /** Another user or server is active, or none. A slice that holds a user's data resets on it. */

@@ -1,0 +1,45 @@
+import type { Strings } from '@i18n';
+
+export const signInStrings = {
+  signIn: {
+    heading: ['Welcome', 'Willkommen', 'Bon', 'Hola de'],
+    highlight: ['back', 'zurück', 'retour', 'nuevo'],
+    action: ['Sign in', 'Anmelden', 'Se connecter', 'Iniciar sesión'],
+    email: ['E-mail', 'E-Mail', 'E-mail', 'Correo electrónico'],
+    password: ['Password', 'Passwort', 'Mot de passe', 'Contraseña'],
+    server: ['Server', 'Server', 'Serveur', 'Servidor'],
+    changeServer: ['Change server', 'Server wechseln', 'Changer de serveur', 'Cambiar de servidor'],
+    expired: ['Your session has ended. Sign in to go on where you were.', 'Ihre Sitzung ist beendet. Nach der Anmeldung geht es an derselben Stelle weiter.', 'Votre session a pris fin. Reconnectez-vous pour reprendre où vous en étiez.', 'Su sesión ha terminado. Inicie sesión para seguir donde estaba.'],
+    forgot: ['Forgot your password?', 'Passwort vergessen?', 'Mot de passe oublié ?', '¿Olvidó su contraseña?'],
+    forgotHint: ['An administrator can give you a new invitation code, with which you choose a new password.', 'Ein Administrator kann Ihnen einen neuen Einladungscode geben, mit dem Sie ein neues Passwort wählen.', 'Un administrateur peut vous donner un nouveau code d’invitation pour choisir un autre mot de passe.', 'Un administrador puede darle un código de invitación nuevo para elegir otra contraseña.'],
+    haveInvitation: ['I have an invitation', 'Ich habe eine Einladung', 'J’ai une invitation', 'Tengo una invitación'],
+    code: ['Code', 'Code', 'Code', 'Código'],
+    codeHint: ['Type the code, or paste the whole link.', 'Geben Sie den Code ein oder fügen Sie den ganzen Link ein.', 'Saisissez le code ou collez le lien entier.', 'Escriba el código o pegue el enlace completo.'],
+  },
+  joining: {
+    tag: ['Invitation', 'Einladung', 'Invitation', 'Invitación'],
+    heading: ['Choose your', 'Wählen Sie Ihr', 'Choisissez votre', 'Elija su'],
+    highlight: ['password', 'Passwort', 'mot de passe', 'contraseña'],
+    action: ['Accept invitation', 'Einladung annehmen', 'Accepter l’invitation', 'Aceptar invitación'],
+  },
+  setup: {
+    tag: ['First start', 'Erster Start', 'Premier démarrage', 'Primer inicio'],
+    heading: ['Set up your', 'Ihr neuer', 'Configurez votre', 'Configure su'],
+    highlight: ['server', 'Server', 'serveur', 'servidor'],
+    intro: ['You become its first administrator.', 'Sie werden sein erster Administrator.', 'Vous en serez le premier administrateur.', 'Usted será su primer administrador.'],
+    storeName: ['Organisation or household', 'Organisation oder Haushalt', 'Organisation ou foyer', 'Organización u hogar'],
+    yourName: ['Your name', 'Ihr Name', 'Votre nom', 'Su nombre'],
+    timeZone: ['Time zone', 'Zeitzone', 'Fuseau horaire', 'Zona horaria'],
+    currency: ['Currency', 'Währung', 'Devise', 'Moneda'],
+    currencyHint: ['Three letters, such as EUR or USD.', 'Drei Buchstaben, etwa EUR oder CHF.', 'Trois lettres, comme EUR ou CHF.', 'Tres letras, como EUR o MXN.'],
+    action: ['Finish set-up', 'Einrichtung abschließen', 'Terminer la configuration', 'Finalizar configuración'],
+  },
+  password: {
+    title: ['Change password', 'Passwort ändern', 'Changer le mot de passe', 'Cambiar contraseña'],
+    current: ['Current password', 'Aktuelles Passwort', 'Mot de passe actuel', 'Contraseña actual'],
+    new: ['New password', 'Neues Passwort', 'Nouveau mot de passe', 'Contraseña nueva'],
+    hint: ['At least {{min}} characters. A few words in a row work well.', 'Mindestens {{min}} Zeichen. Mehrere Wörter eignen sich gut.', 'Au moins {{min}} caractères. Une suite de mots convient bien.', 'Al menos {{min}} caracteres. Varias palabras seguidas van bien.'],
+    endsOthers: ['Your other devices will be signed out.', 'Ihre anderen Geräte werden abgemeldet.', 'Vos autres appareils seront déconnectés.', 'Se cerrará la sesión en sus otros dispositivos.'],
+    changed: ['Password changed', 'Passwort geändert', 'Mot de passe modifié', 'Contraseña cambiada'],
+  },
+} satisfies Strings;

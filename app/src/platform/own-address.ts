@@ -1,0 +1,2 @@
+/** The base address of the server that delivered this client. The phone app has none. */
+export const ownAddress = (): string | undefined => undefined;

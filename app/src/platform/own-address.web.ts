@@ -1,0 +1,4 @@
+import { readAddress } from '@ecm/core/connect';
+
+export const ownAddress = (): string | undefined =>
+  readAddress(new URL('.', document.baseURI).href).baseUrl;
