@@ -1,8 +1,9 @@
-import { Button, Card, FailureView, Note, PageFrame, QrCode, Segments, Text, useToast } from '@components';
+import { Button, Card, FailureView, Note, PageFrame, Segments, Text, useToast } from '@components';
+import { QrCode } from '@components/connect/QrCode';
 import { appLink, connectLink, isLoopback } from '@ecm/core/connect';
 import { useT } from '@i18n';
 import type { ScreenProps } from '@navigation/types';
-import { shareText } from '@platform/share';
+import { PASSING_ON, passOn } from '@platform/passOn';
 import { useAppSelector } from '@store/hooks';
 import { selectProfiles } from '@store/session.selectors';
 import { useState } from 'react';
@@ -22,7 +23,8 @@ export function ConnectDeviceScreen({ route }: ScreenProps<'ConnectDevice'>) {
     );
   }
   const { baseUrl, label } = profile;
-  const link = target === 'app' ? appLink({ kind: 'connect', baseUrl, label }) : connectLink(baseUrl);
+  const link =
+    target === 'app' ? appLink({ kind: 'connect', baseUrl, label }) : connectLink(baseUrl);
   return (
     <PageFrame title={t('servers.connectDevice')} subtitle={label}>
       {isLoopback(baseUrl) && <Note text={t('servers.loopback')} />}
@@ -38,7 +40,14 @@ export function ConnectDeviceScreen({ route }: ScreenProps<'ConnectDevice'>) {
         <Text variant="meta" center selectable>
           {link}
         </Text>
-        <Button variant="gold" icon="share-variant" label={t('common.share')} onPress={() => shareText(link).catch(toast.fail)} />
+        <Button
+          variant="gold"
+          icon="link-variant"
+          label={t(`servers.${PASSING_ON}Link`)}
+          onPress={() =>
+            toast.attempt(passOn(link), PASSING_ON === 'copy' ? t('servers.linkCopied') : undefined)
+          }
+        />
       </Card>
     </PageFrame>
   );

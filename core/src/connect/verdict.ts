@@ -32,11 +32,14 @@ export type Outcome = Reply | { failure: string };
 /** Node's codes and the texts of Android and iOS. The first match wins. */
 const CAUSES: [RegExp, Reason][] = [
   [/ENOTFOUND|EAI_AGAIN|unable to resolve host|hostname could not be found/i, 'name_not_found'],
-  [/ETIMEDOUT|timeout|timed out|after \d+ms$/i, 'timed_out'],
+  [/ETIMEDOUT|(^|\s)timeout(\s|$)|timed out|after \d+ms$/i, 'timed_out'],
   [/EHOSTUNREACH|ENETUNREACH/, 'no_answer'],
-  [/ECONNREFUSED|could not connect to the server/i, 'refused'],
+  [/ECONNREFUSED|failed to connect to|could not connect to the server/i, 'refused'],
   [/ALTNAME|CERT_HAS_EXPIRED|CERT_NOT_YET_VALID|hostname \S+ not verified/i, 'certificate_wrong'],
-  [/SELF_SIGNED|UNABLE_TO_(VERIFY|GET_ISSUER)|CERT_SIGNATURE|trust anchor/i, 'certificate_untrusted'],
+  [
+    /SELF_SIGNED|UNABLE_TO_(VERIFY|GET_ISSUER)|CERT_SIGNATURE|trust anchor/i,
+    'certificate_untrusted',
+  ],
   [/certificate for this server is invalid/i, 'certificate_untrusted'],
   [/WRONG_VERSION_NUMBER|wrong version number|packet length too long/i, 'not_https'],
   [/unable to parse TLS packet header/i, 'not_https'],
