@@ -1,3 +1,4 @@
+export * from './entries';
 export * from './limits';
 export * from './names';
 export * from './problems';

@@ -73,3 +73,29 @@ export function placementCheck(
     return path.length + height > MAX_FOLDER_DEPTH ? 'folder_too_deep' : undefined;
   };
 }
+
+export interface OutlineRow<F> {
+  folder: F;
+  depth: number;
+  /** Absent for a folder with no subfolders. */
+  isOpen?: boolean;
+}
+
+/** The rows of a collapsible tree, from top to bottom. */
+export function outline<F extends TreeNode>(
+  tree: Tree<F>,
+  openIds: ReadonlySet<string>,
+): Array<OutlineRow<F>> {
+  const rows: Array<OutlineRow<F>> = [];
+  const descend = (parentId: string | null, depth: number): void => {
+    for (const folder of childrenOf(tree, parentId)) {
+      const isOpen = tree.children.has(folder.id) ? openIds.has(folder.id) : undefined;
+      rows.push({ folder, depth, isOpen });
+      if (isOpen) {
+        descend(folder.id, depth + 1);
+      }
+    }
+  };
+  descend(null, 0);
+  return rows;
+}

@@ -1,6 +1,142 @@
-import type { filesProblems } from '@ecm/core/files';
-import type { ProblemStrings, Strings } from '@i18n';
+import type { Strings } from '@i18n';
+import { fileActionStrings } from './files.actions';
+import { accessStrings, trashStrings } from './files.rights';
 
-export const filesStrings = {} satisfies Strings;
+export { filesProblemStrings } from './files.problems';
 
-export const filesProblemStrings: ProblemStrings<typeof filesProblems> = {};
+export const filesStrings = {
+  files: {
+    title: ['Files', 'Dateien', 'Fichiers', 'Archivos'],
+    inbox: ['Inbox', 'Posteingang', 'Boîte de réception', 'Bandeja de entrada'],
+    top: ['All folders', 'Alle Ordner', 'Tous les dossiers', 'Todas las carpetas'],
+    folders: ['Folder tree', 'Ordnerbaum', 'Arborescence', 'Árbol de carpetas'],
+    path: ['Path', 'Pfad', 'Chemin', 'Ruta'],
+    showTree: [
+      'Show folder tree',
+      'Ordnerbaum einblenden',
+      'Afficher l’arborescence',
+      'Mostrar el árbol de carpetas',
+    ],
+    hideTree: [
+      'Hide folder tree',
+      'Ordnerbaum ausblenden',
+      'Masquer l’arborescence',
+      'Ocultar el árbol de carpetas',
+    ],
+    subfoldersOf: [
+      'Subfolders of {{name}}',
+      'Unterordner von {{name}}',
+      'Sous-dossiers de {{name}}',
+      'Subcarpetas de {{name}}',
+    ],
+    actionsFor: [
+      'Actions for {{name}}',
+      'Aktionen für {{name}}',
+      'Actions pour {{name}}',
+      'Acciones para {{name}}',
+    ],
+    fileCount_one: ['{{count}} file', '{{count}} Datei', '{{count}} fichier', '{{count}} archivo'],
+    fileCount_other: [
+      '{{count}} files',
+      '{{count}} Dateien',
+      '{{count}} fichiers',
+      '{{count}} archivos',
+    ],
+    folderCount_one: [
+      '{{count}} folder',
+      '{{count}} Ordner',
+      '{{count}} dossier',
+      '{{count}} carpeta',
+    ],
+    folderCount_other: [
+      '{{count}} folders',
+      '{{count}} Ordner',
+      '{{count}} dossiers',
+      '{{count}} carpetas',
+    ],
+    empty: [
+      'This folder is empty',
+      'Dieser Ordner ist leer',
+      'Ce dossier est vide',
+      'Esta carpeta está vacía',
+    ],
+    emptyHint: [
+      'Upload a photo, a scan or a document.',
+      'Laden Sie ein Foto, einen Scan oder ein Dokument hoch.',
+      'Envoyez une photo, un scan ou un document.',
+      'Suba una foto, un escaneo o un documento.',
+    ],
+    readOnly: [
+      'You may read this folder, but not upload to it.',
+      'Sie dürfen diesen Ordner lesen, aber nichts hochladen.',
+      'Vous pouvez lire ce dossier, mais pas y envoyer de fichiers.',
+      'Puede leer esta carpeta, pero no subir archivos a ella.',
+    ],
+    upload: ['Upload', 'Hochladen', 'Envoyer', 'Subir'],
+    uploads: ['Uploads', 'Uploads', 'Envois', 'Subidas'],
+    scan: ['Scan', 'Scannen', 'Numériser', 'Escanear'],
+    fileInbox: [
+      'File the Inbox',
+      'Posteingang ablegen',
+      'Classer la boîte de réception',
+      'Archivar la bandeja de entrada',
+    ],
+    searchContent: [
+      'Search in documents',
+      'In Dokumenten suchen',
+      'Rechercher dans les documents',
+      'Buscar en los documentos',
+    ],
+    searchNames: ['Search by name', 'Nach Namen suchen', 'Rechercher par nom', 'Buscar por nombre'],
+    searchScope: ['Where to search', 'Suchbereich', 'Où rechercher', 'Dónde buscar'],
+    here: ['This folder', 'Dieser Ordner', 'Ce dossier', 'Esta carpeta'],
+    everywhere: ['Everywhere', 'Überall', 'Partout', 'En todas partes'],
+    searchEverywhere: [
+      'Search everywhere',
+      'Überall suchen',
+      'Rechercher partout',
+      'Buscar en todas partes',
+    ],
+    findFolder: ['Find a folder', 'Ordner suchen', 'Rechercher un dossier', 'Buscar una carpeta'],
+    chooseFile: ['Choose a file', 'Datei auswählen', 'Choisir un fichier', 'Elegir un archivo'],
+    chooseCount_one: [
+      'Choose {{count}} file',
+      '{{count}} Datei auswählen',
+      'Choisir {{count}} fichier',
+      'Elegir {{count}} archivo',
+    ],
+    chooseCount_other: [
+      'Choose {{count}} files',
+      '{{count}} Dateien auswählen',
+      'Choisir {{count}} fichiers',
+      'Elegir {{count}} archivos',
+    ],
+    showGrid: [
+      'Show as grid',
+      'Als Raster anzeigen',
+      'Afficher en grille',
+      'Mostrar como cuadrícula',
+    ],
+    showList: ['Show as list', 'Als Liste anzeigen', 'Afficher en liste', 'Mostrar como lista'],
+    sortedBy: ['Sort: {{order}}', 'Sortierung: {{order}}', 'Tri : {{order}}', 'Orden: {{order}}'],
+    sort: ['Sort', 'Sortieren', 'Trier', 'Ordenar'],
+    ...fileActionStrings,
+  },
+  fileOrder: {
+    name: ['Name, A to Z', 'Name, A bis Z', 'Nom, de A à Z', 'Nombre, de la A a la Z'],
+    '-name': ['Name, Z to A', 'Name, Z bis A', 'Nom, de Z à A', 'Nombre, de la Z a la A'],
+    '-uploadedAt': [
+      'Newest first',
+      'Neueste zuerst',
+      'Plus récents d’abord',
+      'Más recientes primero',
+    ],
+    uploadedAt: ['Oldest first', 'Älteste zuerst', 'Plus anciens d’abord', 'Más antiguos primero'],
+    '-sizeBytes': ['Largest first', 'Größte zuerst', 'Plus gros d’abord', 'Más grandes primero'],
+    sizeBytes: ['Smallest first', 'Kleinste zuerst', 'Plus petits d’abord', 'Más pequeños primero'],
+    mimeType: ['Type', 'Typ', 'Type', 'Tipo'],
+    '-mimeType': ['Type, reversed', 'Typ, umgekehrt', 'Type, ordre inverse', 'Tipo, orden inverso'],
+  },
+  access: accessStrings,
+  trash: trashStrings,
+} satisfies Strings;

@@ -1,0 +1,68 @@
+import type { Page } from '@ecm/core/common';
+import type { FileItem } from '@ecm/core/files';
+import {
+  filesService,
+  foldersService,
+  selectionService,
+  trashService,
+  type FileListing,
+} from '@services/files.service';
+import { api, call } from './base.api';
+
+/** Files show in counts, on the dashboard and on entries, and a folder's rights reach them all. */
+const invalidatesTags = ['Folder', 'File', 'Trash', 'Dashboard', 'Item'] as const;
+
+export const filesApi = api.injectEndpoints({
+  endpoints: build => ({
+    folders: build.query({ queryFn: call(foldersService.list), providesTags: ['Folder'] }),
+    createFolder: build.mutation({
+      queryFn: call(foldersService.create),
+      invalidatesTags: ['Folder'],
+    }),
+    changeFolder: build.mutation({ queryFn: call(foldersService.change), invalidatesTags }),
+
+    fileList: build.infiniteQuery<Page<FileItem>, FileListing, number>({
+      infiniteQueryOptions: {
+        initialPageParam: 1,
+        getNextPageParam: ({ page, pageSize, total }) =>
+          page * pageSize < total ? page + 1 : undefined,
+      },
+      queryFn: call(({ queryArg, pageParam }: { queryArg: FileListing; pageParam: number }) =>
+        filesService.list({ ...queryArg, page: pageParam }),
+      ),
+      providesTags: ['File'],
+    }),
+    file: build.query({ queryFn: call(filesService.get), providesTags: ['File'] }),
+    changeFile: build.mutation({ queryFn: call(filesService.change), invalidatesTags }),
+
+    previewMove: build.mutation({ queryFn: call(selectionService.previewMove) }),
+    moveSelection: build.mutation({ queryFn: call(selectionService.move), invalidatesTags }),
+    previewDelete: build.mutation({ queryFn: call(selectionService.previewDelete) }),
+    deleteSelection: build.mutation({ queryFn: call(selectionService.delete), invalidatesTags }),
+
+    trash: build.query({ queryFn: call(trashService.list), providesTags: ['Trash'] }),
+    restoreFromTrash: build.mutation({ queryFn: call(trashService.restore), invalidatesTags }),
+    purgeFromTrash: build.mutation({
+      queryFn: call(trashService.purge),
+      invalidatesTags: ['Trash'],
+    }),
+    emptyTrash: build.mutation({ queryFn: call(trashService.empty), invalidatesTags: ['Trash'] }),
+  }),
+});
+
+export const {
+  useFoldersQuery,
+  useCreateFolderMutation,
+  useChangeFolderMutation,
+  useFileListInfiniteQuery,
+  useFileQuery,
+  useChangeFileMutation,
+  usePreviewMoveMutation,
+  useMoveSelectionMutation,
+  usePreviewDeleteMutation,
+  useDeleteSelectionMutation,
+  useTrashQuery,
+  useRestoreFromTrashMutation,
+  usePurgeFromTrashMutation,
+  useEmptyTrashMutation,
+} = filesApi;
