@@ -30,7 +30,7 @@ export const uploadNoticeSchema = z.discriminatedUnion('code', [
     code: z.literal('already_stored'),
     fileId: idSchema,
     name: z.string(),
-    path: z.array(z.string()),
+    folderId: idSchema,
   }),
 ]);
 export type UploadNotice = z.infer<typeof uploadNoticeSchema>;

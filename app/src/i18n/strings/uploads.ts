@@ -29,7 +29,7 @@ export const uploadsStrings = {
     scan: ['Scan pages', 'Seiten scannen', 'Numériser des pages', 'Escanear páginas'],
     scanHint: [
       'Goes to the Inbox',
-      'Landet im Eingang',
+      'Landet im Posteingang',
       'Va dans la boîte de réception',
       'Va a la bandeja de entrada',
     ],
@@ -104,7 +104,7 @@ export const uploadsStrings = {
     ],
     toInbox: [
       'Send to the Inbox',
-      'In den Eingang senden',
+      'In den Posteingang senden',
       'Envoyer dans la boîte de réception',
       'Enviar a la bandeja de entrada',
     ],
@@ -190,7 +190,7 @@ export const uploadsStrings = {
     name: ['Scan {{time}}', 'Scan {{time}}', 'Numérisation {{time}}', 'Escaneo {{time}}'],
     intro: [
       'Scan into the Inbox',
-      'In den Eingang scannen',
+      'In den Posteingang scannen',
       'Numériser vers la boîte de réception',
       'Escanear a la bandeja de entrada',
     ],

@@ -2,7 +2,7 @@ import { cleanFileName } from '@ecm/core/files';
 import type { UploadNotice } from '@ecm/core/uploads';
 import type { Db } from '../../db/database';
 import type { NewFile } from '../files/add-file';
-import { folderPaths, readableFiles } from '../files/file-access';
+import { readableFiles } from '../files/file-access';
 import type { Actor } from '../sessions/actor';
 import { isContentStored } from './uploads.repository';
 
@@ -17,11 +17,9 @@ async function findCopy(db: Db, actor: Actor, sha256: string): Promise<UploadNot
       .where(await readableFiles(db, actor))
       .limit(1)
       .executeTakeFirst());
-  if (!copy) {
-    return [];
-  }
-  const path = (await folderPaths(db, [copy.folderId])).get(copy.folderId) ?? [];
-  return [{ code: 'already_stored', fileId: copy.id, name: copy.name, path }];
+  return copy
+    ? [{ code: 'already_stored', fileId: copy.id, name: copy.name, folderId: copy.folderId }]
+    : [];
 }
 
 /** What the uploader is told about a file that is about to get its row. */

@@ -189,7 +189,7 @@ describe('rights', () => {
     const own = await uploaded(member, 'inbox', 'a.txt', 'same');
     expect(own.notices).toEqual([]);
     expect((await uploaded(member, 'inbox', 'b.txt', 'same')).notices).toEqual([
-      { code: 'already_stored', fileId: own.id, name: 'a.txt', path: ['Inbox'] },
+      { code: 'already_stored', fileId: own.id, name: 'a.txt', folderId: 'inbox' },
     ]);
     expect((await member.get(`/files/${secret.id}/content`)).status).toBe(403);
   });

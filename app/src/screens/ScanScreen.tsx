@@ -1,0 +1,93 @@
+import { Button, Frame, ItemList, PageFrame, Row, type IconButtonProps } from '@components';
+import { ScanIntro } from '@components/uploads/ScanIntro';
+import { useOffline } from '@hooks/useOffline';
+import { useScan } from '@hooks/useScan';
+import { useDiscardUpload } from '@hooks/useUploads';
+import { useT } from '@i18n';
+import { ScanPage } from '@screens/parts/uploads/ScanPage';
+import { UploadSummary } from '@screens/parts/uploads/UploadSummary';
+
+export function ScanScreen() {
+  const t = useT();
+  const offline = useOffline();
+  const discard = useDiscardUpload();
+  const { draft, busy, capture, finish, nextDocument, commandsFor } = useScan();
+  const addPage = () => capture('camera');
+  const importPages: IconButtonProps = {
+    icon: 'image-plus-outline',
+    label: t('scan.import'),
+    disabled: busy,
+    onPress: () => capture('documents'),
+  };
+
+  if (!draft) {
+    return (
+      <PageFrame title={t('scan.title')} actions={[importPages]}>
+        <ScanIntro disabled={busy} onStart={addPage} />
+        <UploadSummary withoutDraft />
+      </PageFrame>
+    );
+  }
+
+  const pages = draft.parts.map((page, index) => ({ page, number: index + 1 }));
+  const blocked = busy || offline;
+  return (
+    <Frame
+      title={t('scan.pages', { count: pages.length })}
+      subtitle={draft.name}
+      actions={[
+        importPages,
+        {
+          icon: 'delete-outline',
+          label: t('scan.discard'),
+          disabled: busy,
+          onPress: () => discard(draft),
+        },
+      ]}
+      footer={
+        <>
+          <Button
+            variant="gold"
+            icon="camera-plus-outline"
+            label={t('scan.add')}
+            busy={busy}
+            onPress={addPage}
+          />
+          <Row wrap>
+            <Button
+              grow
+              variant="outline"
+              label={t('scan.next')}
+              disabled={blocked}
+              onPress={nextDocument}
+            />
+            <Button
+              grow
+              icon="check"
+              label={t('scan.finish')}
+              disabled={blocked}
+              onPress={finish}
+            />
+          </Row>
+        </>
+      }
+    >
+      <ItemList
+        items={pages}
+        keyOf={({ page }) => page.id}
+        renderItem={({ page, number }) => (
+          <ScanPage
+            scan={draft}
+            page={page}
+            number={number}
+            isLast={number === pages.length}
+            disabled={busy}
+            {...commandsFor(draft, page.id, number)}
+          />
+        )}
+        footer={<UploadSummary withoutDraft />}
+        empty={{ icon: 'scanner', title: t('scan.first') }}
+      />
+    </Frame>
+  );
+}
