@@ -12,6 +12,7 @@ import {
   type IconName,
 } from '@components';
 import { PRODUCT_VERSION } from '@ecm/core/common';
+import { useRecordSetMenu } from '@hooks/useRecordSetMenu';
 import { useRoleName } from '@hooks/useRoleName';
 import { useSession } from '@hooks/useSession';
 import { useSignOut } from '@hooks/useSignOut';
@@ -49,6 +50,50 @@ const MANAGE: Entry[] = [
   { name: 'Designer', icon: 'table-edit', label: 'menu.designer', adminOnly: true },
   { name: 'Settings', icon: 'cog-outline', label: 'menu.settings' },
 ];
+
+function RecordSetGroups({ current, onGo, isAdmin }: DrawerMenuProps & { isAdmin: boolean }) {
+  const t = useT();
+  const { groups, query } = useRecordSetMenu();
+  const shownId =
+    current?.name === 'ResultList' && (current.params as { recordSetId: string }).recordSetId;
+
+  if (groups.length === 0 && (query.data || query.error)) {
+    return (
+      <Section caption={t('menu.recordSets')}>
+        <Text color="quiet">{t(query.data ? 'menu.noRecordSets' : 'common.loadFailed')}</Text>
+        {!query.data && (
+          <Button
+            variant="outline"
+            label={t('common.retry')}
+            onPress={() => void query.refetch()}
+          />
+        )}
+        {query.data && isAdmin && (
+          <Button
+            variant="outline"
+            icon="plus"
+            label={t('common.create')}
+            onPress={() => onGo({ name: 'RecordSetEdit' })}
+          />
+        )}
+      </Section>
+    );
+  }
+  return groups.map(({ category, sets }) => (
+    <Section key={category} flush caption={category || t('menu.recordSets')}>
+      {sets.map(({ id, name }) => (
+        <MenuRow
+          key={id}
+          icon="table"
+          label={name}
+          mark={null}
+          selected={id === shownId}
+          onPress={() => onGo({ name: 'ResultList', params: { recordSetId: id } })}
+        />
+      ))}
+    </Section>
+  ));
+}
 
 export function DrawerMenu({ current, onGo }: DrawerMenuProps) {
   const t = useT();
@@ -90,7 +135,7 @@ export function DrawerMenu({ current, onGo }: DrawerMenuProps) {
       </NavyPanel>
       <ScrollView contentContainerStyle={[styles.groups, { paddingBottom: bottom + space.gap }]}>
         <Card flush>{rows(HOME)}</Card>
-
+        <RecordSetGroups current={current} onGo={onGo} isAdmin={me.role.isAdmin} />
         <Section flush caption={t('menu.work')}>
           {rows(WORK)}
         </Section>

@@ -5,6 +5,7 @@ import {
   FormSwitch,
   FormText,
   PageFrame,
+  QueryView,
   Section,
   useDialogs,
   useField,
@@ -22,6 +23,7 @@ import {
   useDeleteRoleMutation,
   useRolesQuery,
 } from '@store/api/accounts.api';
+import { useRecordSetsQuery } from '@store/api/records.api';
 import { useState } from 'react';
 
 const BLANK: NewRole = {
@@ -36,6 +38,7 @@ function RoleForm({ role, onDone }: { role?: Role; onDone: () => void }) {
   const dialogs = useDialogs();
   const offline = useOffline();
   const roleName = useRoleName();
+  const sets = useRecordSetsQuery();
   const [createRole] = useCreateRoleMutation();
   const [changeRole] = useChangeRoleMutation();
   const [deleteRole] = useDeleteRoleMutation();
@@ -85,7 +88,9 @@ function RoleForm({ role, onDone }: { role?: Role; onDone: () => void }) {
       </Section>
       {!isAdmin && (
         <Section caption={t('menu.recordSets')}>
-          <SetRights {...permissions} sets={[]} />
+          <QueryView query={sets}>
+            <SetRights {...permissions} sets={sets.data ?? []} />
+          </QueryView>
         </Section>
       )}
       {role && (

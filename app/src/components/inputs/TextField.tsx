@@ -1,6 +1,6 @@
 import { useT } from '@i18n';
 import { useColors } from '@theme';
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from '@components/buttons/IconButton';
 import { Text } from '@components/common/Text';
@@ -28,6 +28,8 @@ export interface TextFieldProps extends FieldProps<string> {
   kind?: keyof typeof KINDS;
   placeholder?: string;
   suffix?: string;
+  /** Sits inside the box, at its end. */
+  trailing?: ReactNode;
   autoFocus?: boolean;
   maxLength?: number;
   onSubmit?: () => void;
@@ -44,6 +46,7 @@ export function TextField({
   disabled,
   kind = 'text',
   suffix,
+  trailing,
   onSubmit,
   onBlur,
   inputRef,
@@ -88,6 +91,7 @@ export function TextField({
             {suffix}
           </Text>
         ) : null}
+        {trailing}
         {secret && (
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
