@@ -7,3 +7,9 @@ jest.mock(
 // A dropdown opens only once it knows where its control is.
 require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow = report =>
   report(16, 100, 320, 48);
+
+// The iOS user defaults, where the device's languages are.
+jest.mock('react-native/Libraries/Settings/Settings', () => ({
+  __esModule: true,
+  default: { get: jest.fn(() => ['en-GB']) },
+}));
