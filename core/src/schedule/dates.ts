@@ -10,7 +10,7 @@ export interface Zone {
   instantAt(date: string, time?: string): string;
 }
 
-export const YEARS = { min: 1970, max: 2999 };
+export const YEARS = { first: 1970, last: 2999 };
 export const DAYS_IN_WEEK = 7;
 
 export const isDay = (value: string): boolean => !value.includes('T');
@@ -52,7 +52,7 @@ const spellsInstant = (text: string): boolean => isoInstant.safeParse(text).succ
 
 function inYears(text: string): boolean {
   const year = Number(text.slice(0, 4));
-  return year >= YEARS.min && year <= YEARS.max;
+  return year >= YEARS.first && year <= YEARS.last;
 }
 
 const calendarText = (spells: (text: string) => boolean, code: string): z.ZodString =>
@@ -95,3 +95,11 @@ export const timeOfDaySchema = z
   )
   .min(1)
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time_expected');
+
+export type CalendarUnit = 'month' | 'week' | 'day';
+
+/** The date one unit on or back. A step of a month lands on its first day. */
+export const stepDate = (date: string, unit: CalendarUnit, steps: number): string =>
+  unit === 'month'
+    ? `${addMonths(monthOf(date), steps)}-01`
+    : addDays(date, steps * (unit === 'week' ? DAYS_IN_WEEK : 1));

@@ -119,3 +119,6 @@ export function canChangeEvent(
     vacation: isAdmin || (isOwner && status === 'pending'),
   }[type];
 }
+
+export const isOpenShift = ({ type, assigneeIds }: CalendarEvent): boolean =>
+  type === 'shift' && assigneeIds.length === 0;

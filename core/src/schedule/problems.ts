@@ -14,7 +14,7 @@ export const scheduleProblems = {
   time_expected: [422, 'Enter a time such as 08:30.'],
   month_expected: [422, 'Enter a month such as 2026-03.'],
   monday_expected: [422, 'A week starts on a Monday.'],
-  year_out_of_range: [422, 'Choose a year from {{min}} to {{max}}.'],
+  year_out_of_range: [422, 'Choose a year from {{first}} to {{last}}.'],
   end_before_start: [422, 'The end cannot be before the start.'],
   end_not_after_start: [422, 'The end must be after the start.'],
   span_too_long: [422, 'This can cover at most {{days}} days.'],

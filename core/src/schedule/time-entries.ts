@@ -65,11 +65,6 @@ export function minutesToday(entries: Times[], now: number, zone: Zone): number 
     .reduce((sum, entry) => sum + minutesOf(entry, now), 0);
 }
 
-export const splitMinutes = (total: number): { hours: number; minutes: number } => ({
-  hours: Math.floor(total / 60),
-  minutes: total % 60,
-});
-
 /** Refuses typed-in times that run backwards, for too long or into the future. */
 export function checkTimes({ clockIn, clockOut }: Times, now: number): void {
   if (Date.parse(clockIn) > now) {

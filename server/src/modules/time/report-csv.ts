@@ -1,6 +1,6 @@
 import type { Language } from '@ecm/core/common';
 import { FLAG_AFTER_HOURS, type ReportDay, type TimeReport } from '@ecm/core/schedule';
-import { stringify } from 'csv-stringify/sync';
+import { toCsv } from '../../http/csv';
 
 interface Wording {
   columns: string[];
@@ -36,10 +36,9 @@ const WORDING: Record<Language, Wording> = {
   },
 };
 
-/** Excel splits at semicolons where the decimal mark is a comma, and needs the BOM for UTF-8. */
 export function reportCsv(report: TimeReport, language: Language): string {
   const wording = WORDING[language];
-  const [delimiter, decimalMark] = language === 'en' ? [',', '.'] : [';', ','];
+  const decimalMark = language === 'en' ? '.' : ',';
   const row = (label: string, minutes: number, remark = '') => [
     report.userName,
     label,
@@ -53,19 +52,12 @@ export function reportCsv(report: TimeReport, language: Language): string {
       .filter(Boolean)
       .join(' / ');
 
-  return stringify(
+  return toCsv(
     [
       wording.columns,
       ...report.days.map(day => row(day.date, day.minutes, remarkOn(day))),
       row(wording.total, report.totalMinutes),
     ],
-    {
-      bom: true,
-      delimiter,
-      record_delimiter: 'windows',
-      escape_formulas: true,
-      // An Excel that expects the other delimiter must not cut a formula out of a name.
-      quoted_match: /[,;]\D/,
-    },
+    language,
   );
 }

@@ -24,7 +24,7 @@ export async function listTimeEntries(
   query: TimeEntryQuery,
   now: Date,
 ): Promise<Page<TimeEntry>> {
-  const { page, from = `${YEARS.min}-01-01`, to = `${YEARS.max}-12-31` } = query;
+  const { page, from = `${YEARS.first}-01-01`, to = `${YEARS.last}-12-31` } = query;
   const userId = query.userId ?? (actor.role.isAdmin ? undefined : actor.userId);
   if (userId !== actor.userId) {
     requireAdmin(actor);

@@ -1,0 +1,93 @@
+import type { Strings } from '@i18n';
+
+export const shiftStrings = {
+  title: ['Shift planner', 'Schichtplaner', 'Planning des services', 'Planificador de turnos'],
+  templates: ['Shift templates', 'Schichtvorlagen', 'Modèles de service', 'Plantillas de turno'],
+  template: ['Shift template', 'Schichtvorlage', 'Modèle de service', 'Plantilla de turno'],
+  addTemplate: ['New template', 'Neue Vorlage', 'Nouveau modèle', 'Nueva plantilla'],
+  noTemplates: [
+    'No shift templates yet',
+    'Noch keine Schichtvorlagen',
+    'Aucun modèle de service',
+    'Aún no hay plantillas de turno',
+  ],
+  noTemplatesHint: [
+    'A template says when a shift runs and how many people it needs.',
+    'Eine Vorlage legt fest, wann eine Schicht läuft und wie viele Personen sie braucht.',
+    'Un modèle indique les horaires d’un service et l’effectif requis.',
+    'Una plantilla indica el horario de un turno y cuántas personas necesita.',
+  ],
+  staff: ['Staff needed', 'Personalbedarf', 'Effectif requis', 'Personal necesario'],
+  nextDay: [
+    'Ends on the next day.',
+    'Endet am nächsten Tag.',
+    'Se termine le lendemain.',
+    'Termina al día siguiente.',
+  ],
+  templateStays: [
+    'Shifts that exist stay as they are.',
+    'Bestehende Schichten bleiben erhalten.',
+    'Les services existants sont conservés.',
+    'Los turnos existentes se conservan.',
+  ],
+  empty: [
+    'No shifts this week',
+    'Keine Schichten in dieser Woche',
+    'Aucun service cette semaine',
+    'No hay turnos esta semana',
+  ],
+  emptyHint: [
+    'Generate the week to draft shifts from the templates.',
+    'Erstellen Sie die Woche, um Entwürfe aus den Vorlagen zu erhalten.',
+    'Générez la semaine pour créer des brouillons à partir des modèles.',
+    'Genere la semana para crear borradores a partir de las plantillas.',
+  ],
+  count: ['Shifts', 'Schichten', 'Services', 'Turnos'],
+  drafts: ['Drafts', 'Entwürfe', 'Brouillons', 'Borradores'],
+  generate: ['Generate week', 'Woche erstellen', 'Générer la semaine', 'Generar la semana'],
+  generateAgain: [
+    'Replace this week’s drafts?',
+    'Entwürfe dieser Woche ersetzen?',
+    'Remplacer les brouillons de la semaine ?',
+    '¿Sustituir los borradores de la semana?',
+  ],
+  generateAgainHint: [
+    'Changes to drafts are lost. Published shifts stay.',
+    'Änderungen an Entwürfen gehen verloren. Veröffentlichte Schichten bleiben.',
+    'Les modifications des brouillons sont perdues. Les services publiés restent.',
+    'Se pierden los cambios en los borradores. Los turnos publicados se conservan.',
+  ],
+  nothingToAdd: [
+    'The templates ask for no further shifts this week.',
+    'Die Vorlagen sehen für diese Woche keine weiteren Schichten vor.',
+    'Les modèles ne prévoient aucun autre service cette semaine.',
+    'Las plantillas no prevén más turnos esta semana.',
+  ],
+  publish: ['Publish', 'Veröffentlichen', 'Publier', 'Publicar'],
+  publishTitle: [
+    'Publish this week?',
+    'Diese Woche veröffentlichen?',
+    'Publier cette semaine ?',
+    '¿Publicar esta semana?',
+  ],
+  publishHint: [
+    'Everyone sees the shifts in the calendar.',
+    'Alle sehen die Schichten im Kalender.',
+    'Tout le monde voit les services dans le calendrier.',
+    'Todos ven los turnos en el calendario.',
+  ],
+  stillOpen_one: [
+    '{{count}} slot is still open.',
+    '{{count}} Platz ist noch offen.',
+    '{{count}} place reste à pourvoir.',
+    '{{count}} puesto sigue sin cubrir.',
+  ],
+  stillOpen_other: [
+    '{{count}} slots are still open.',
+    '{{count}} Plätze sind noch offen.',
+    '{{count}} places restent à pourvoir.',
+    '{{count}} puestos siguen sin cubrir.',
+  ],
+  reassign: ['Reassign', 'Neu besetzen', 'Réaffecter', 'Reasignar'],
+  leaveOpen: ['Leave open', 'Offen lassen', 'Laisser à pourvoir', 'Dejar sin cubrir'],
+} satisfies Strings;
