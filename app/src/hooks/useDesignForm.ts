@@ -37,12 +37,15 @@ export const BLANK_FIELD: FieldInputs = {
 const rightOf = (role: Role, recordSetId = ''): SetRight =>
   canWriteSet(role, recordSetId) ? 'write' : canReadSet(role, recordSetId) ? 'read' : 'none';
 
-function initialValues(roles: Role[], set?: RecordSet, template?: SetTemplate): DesignValues {
-  const start = set ?? template;
+/** What the form starts with: a saved set, a template or one blank field. */
+export function designValues(
+  roles: Role[],
+  start?: Partial<SetTemplate> & { id?: string },
+): DesignValues {
   return {
     name: start?.name ?? '',
     category: start?.category ?? '',
-    fields: start?.fields.map(({ key, label, type, required, options, showInList }) => ({
+    fields: start?.fields?.map(({ key, label, type, required, options, showInList }) => ({
       key,
       label,
       type,
@@ -54,7 +57,7 @@ function initialValues(roles: Role[], set?: RecordSet, template?: SetTemplate): 
       .filter(role => !role.isAdmin)
       .map(role => ({
         roleId: role.id,
-        right: template?.administratorsOnly ? 'none' : rightOf(role, set?.id),
+        right: start?.administratorsOnly ? 'none' : rightOf(role, start?.id),
       })),
   };
 }
@@ -84,14 +87,15 @@ function checkDesign({ fields, access, ...naming }: DesignValues): Checked<NewRe
 }
 
 export function useDesignForm(
-  start: { roles: Role[]; set?: RecordSet; template?: SetTemplate },
+  roles: Role[],
+  saved: RecordSet | undefined,
   onSaved: () => void,
 ): DesignForm {
   const [create] = useCreateRecordSetMutation();
   const [change] = useChangeRecordSetMutation();
   const [{ set, initial }] = useState(() => ({
-    set: start.set,
-    initial: initialValues(start.roles, start.set, start.template),
+    set: saved,
+    initial: designValues(roles, saved),
   }));
 
   const form: DesignForm = useSchemaForm(checkDesign, initial, async design => {

@@ -3,3 +3,4 @@ export * from './places';
 export * from './test-server';
 export * from './upload';
 export * from './folders';
+export * from './records';

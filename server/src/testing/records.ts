@@ -21,10 +21,18 @@ export async function addRecordSet(admin: Client, design = {}) {
     admin.post('/record-sets', { name: 'Invoices', fields: INVOICE_FIELDS, ...design }),
   );
   const path = `/record-sets/${set.id}`;
+  const add = (values, fileIds?: string[]) => ok(admin.post(`${path}/items`, { values, fileIds }));
   return {
     ...set,
     path,
-    add: (values, fileIds?: string[]) => ok(admin.post(`${path}/items`, { values, fileIds })),
+    add,
+    /** Adds the entries R-1 to R-`count`, many at a time. */
+    async fill(count: number, valuesOf = (index: number): object => ({ number: `R-${index}` })) {
+      for (let first = 1; first <= count; first += 50) {
+        const length = Math.min(50, count - first + 1);
+        await Promise.all(Array.from({ length }, (_, step) => add(valuesOf(first + step))));
+      }
+    },
     list: (query = {}) => ok(admin.get(`${path}/items?${new URLSearchParams(query)}`)),
   };
 }

@@ -14,18 +14,23 @@ export const designerStrings = {
     'Partez d’un modèle, comme les factures, ou définissez vos propres champs.',
     'Empiece con una plantilla, como facturas, o defina sus propios campos.',
   ],
-  chooseStart: [
+  templateHint: [
     'You can change every field before you save.',
     'Vor dem Speichern können Sie jedes Feld ändern.',
     'Vous pouvez modifier chaque champ avant d’enregistrer.',
     'Puede cambiar cada campo antes de guardar.',
   ],
-  blank: ['Blank', 'Leer', 'Vide', 'En blanco'],
-  blankHint: [
-    'Define your own fields',
-    'Eigene Felder festlegen',
-    'Définir vos propres champs',
-    'Defina sus propios campos',
+  template: [
+    'Start from a template',
+    'Mit Vorlage beginnen',
+    'Partir d’un modèle',
+    'Empezar con una plantilla',
+  ],
+  templateReplaces: [
+    'It replaces what you have entered here.',
+    'Sie ersetzt, was Sie hier eingegeben haben.',
+    'Il remplace ce que vous avez saisi ici.',
+    'Sustituye lo que ha escrito aquí.',
   ],
   administratorsOnly: [
     'Administrators only',
