@@ -42,7 +42,7 @@ async function countTry(trx: Db, limits: Map<string, number>, now: Date): Promis
 }
 
 /** Counts a try before it is made, so that parallel guesses count too, and takes back a right one. */
-export async function throttled(
+async function counted(
   { database, now }: Context,
   email: string,
   address: string,
@@ -63,6 +63,16 @@ export async function throttled(
   }
   return isRight;
 }
+
+const lastInLine = new Map<string, Promise<unknown>>();
+
+/** One address tries in turn, so that right passwords sent at once never fill its allowance. */
+export const throttled: typeof counted = (context, email, address, guess) => {
+  const next = (): Promise<boolean> => counted(context, email, address, guess);
+  const turn = (lastInLine.get(address) ?? Promise.resolve()).then(next, next);
+  lastInLine.set(address, turn);
+  return turn.finally(() => lastInLine.get(address) === turn && lastInLine.delete(address));
+};
 
 export async function liftThrottle(trx: Db, email: string): Promise<void> {
   const key = accountKey(email);
