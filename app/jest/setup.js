@@ -13,3 +13,8 @@ jest.mock('react-native/Libraries/Settings/Settings', () => ({
   __esModule: true,
   default: { get: jest.fn(() => ['en-GB']) },
 }));
+
+// The queries would read an icon's glyph as part of its button's name.
+jest.mock('@react-native-vector-icons/material-design-icons/static', () => ({
+  MaterialDesignIcons: () => null,
+}));

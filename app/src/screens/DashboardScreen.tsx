@@ -13,6 +13,8 @@ import { useDashboardQuery } from '@store/api/dashboard.api';
 import { useWide } from '@theme';
 import { StyleSheet } from 'react-native';
 import { NextEvents, RecentEntries } from './parts/dashboard/Agenda';
+import { ClockCard } from './parts/schedule/ClockCard';
+import { UploadSummary } from './parts/uploads/UploadSummary';
 
 function Widgets({ dashboard }: { dashboard: Dashboard }) {
   const t = useT();
@@ -43,6 +45,7 @@ function Widgets({ dashboard }: { dashboard: Dashboard }) {
       )}
       <Columns gap="gap" style={wide && styles.columns}>
         <Column grow={wide}>
+          <ClockCard state={clock} onPress={() => navigation.navigate('Time')} />
           {administration && (
             <Administration {...administration} onOpen={screen => navigation.navigate(screen)} />
           )}
@@ -71,6 +74,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
   );
   return (
     <PageFrame title={t('menu.dashboard')} bar={greeting} query={query}>
+      <UploadSummary />
       {query.data && <Widgets dashboard={query.data} />}
     </PageFrame>
   );

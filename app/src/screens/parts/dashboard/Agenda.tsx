@@ -1,16 +1,19 @@
 import { Button, ItemRow, Section } from '@components';
+import { EventRow } from '@components/schedule/EventRow';
 import type { Dashboard } from '@ecm/core/dashboard';
+import { daysOf } from '@ecm/core/schedule';
+import { useZone } from '@hooks/useZone';
 import { useFormat, useT } from '@i18n';
 import { useNavigation } from '@react-navigation/native';
-import moment from 'moment-timezone';
 
 export interface AgendaProps {
   dashboard: Dashboard;
 }
 
-export function NextEvents({ dashboard: { events, clock } }: AgendaProps) {
+export function NextEvents({ dashboard: { events } }: AgendaProps) {
   const t = useT();
   const navigation = useNavigation();
+  const { zone } = useZone();
   const openCalendar = (date?: string) => navigation.navigate('Calendar', { date });
   return (
     <Section
@@ -19,10 +22,10 @@ export function NextEvents({ dashboard: { events, clock } }: AgendaProps) {
       action={{ label: t('dashboard.seeAll'), onPress: () => openCalendar() }}
     >
       {events.map(event => (
-        <ItemRow
+        <EventRow
           key={event.id}
-          title={event.title}
-          onPress={() => openCalendar(moment.tz(event.start, clock.timeZone).format('YYYY-MM-DD'))}
+          event={event}
+          onPress={() => openCalendar(daysOf(event, zone).start)}
         />
       ))}
       {events.length === 0 && (
