@@ -2,7 +2,7 @@ import { Button, ItemRow, Section } from '@components';
 import { EventRow } from '@components/schedule/EventRow';
 import type { Dashboard } from '@ecm/core/dashboard';
 import { daysOf } from '@ecm/core/schedule';
-import { useZone } from '@hooks/useZone';
+import { zoneOf } from '@ecm/core/zone';
 import { useFormat, useT } from '@i18n';
 import { useNavigation } from '@react-navigation/native';
 
@@ -10,10 +10,9 @@ export interface AgendaProps {
   dashboard: Dashboard;
 }
 
-export function NextEvents({ dashboard: { events } }: AgendaProps) {
+export function NextEvents({ dashboard: { events, clock } }: AgendaProps) {
   const t = useT();
   const navigation = useNavigation();
-  const { zone } = useZone();
   const openCalendar = (date?: string) => navigation.navigate('Calendar', { date });
   return (
     <Section
@@ -25,7 +24,7 @@ export function NextEvents({ dashboard: { events } }: AgendaProps) {
         <EventRow
           key={event.id}
           event={event}
-          onPress={() => openCalendar(daysOf(event, zone).start)}
+          onPress={() => openCalendar(daysOf(event, zoneOf(clock.timeZone)).start)}
         />
       ))}
       {events.length === 0 && (
