@@ -6,6 +6,9 @@ import { fileNameSchema, folderNameSchema } from './names';
 
 export const INBOX_ID = 'inbox';
 
+/** As stored. No other top-level folder can have it, and the app translates it. */
+export const INBOX_NAME = 'Inbox';
+
 /** `null` inherits from the parent, and `[]` is administrators only. */
 const roleListSchema = z.array(idSchema).max(MAX_ROLES).nullable();
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { INBOX_ID } from '@ecm/core/files';
+import { INBOX_ID, INBOX_NAME } from '@ecm/core/files';
 import { sql } from 'kysely';
 import type { Migration } from '../database';
 
@@ -75,7 +75,7 @@ export const createFiles: Migration = async (db, { text }) => {
     .insertInto('folders')
     .values({
       id: INBOX_ID,
-      name: 'Inbox',
+      name: INBOX_NAME,
       nameKey: 'inbox',
       // Sorts before every name.
       sortKey: '',
