@@ -3,7 +3,7 @@ import { CommonActions, type NavigationAction, type NavigationState } from '@rea
 import { useEscape } from '@platform/useEscape';
 import { themedStyles, u, useWide } from '@theme';
 import { useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { DrawerMenu } from './DrawerMenu';
 import type { Destination } from './links';
@@ -56,7 +56,7 @@ export function DrawerLayout({ state, dispatch, children }: DrawerLayoutProps) {
         )
       }
     >
-      <OpenMenuContext value={wide ? 'fixed' : open}>{children}</OpenMenuContext>
+      <View {...Platform.select({ web: { inert: covering } })} style={styles.fill}><OpenMenuContext value={wide ? 'fixed' : open}>{children}</OpenMenuContext></View>
     </Drawer>
   );
 }
