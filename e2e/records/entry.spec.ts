@@ -16,7 +16,7 @@ test('a new entry takes an upload and shows in the list @both', async ({ page, s
   const chooser = page.waitForEvent('filechooser');
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: /^Document/ })
+    .getByRole('button', { name: /^Choose documents/ })
     .click();
   await (
     await chooser

@@ -42,9 +42,9 @@ export function useEntryForm(
 
   function check(typed: EntryValues): Checked<NewItem> {
     const values = changedValues(fields, typed as Draft, base, language);
-    return values.faults
-      ? values
-      : { value: { values: values.value, fileIds: typed[ATTACHMENTS] as string[] } };
+    const attached = typed[ATTACHMENTS] as string[];
+    const fileIds = attached.join() === attachedTo(base).join() ? undefined : attached;
+    return values.faults ? values : { value: { values: values.value, fileIds } };
   }
 
   function rebase(fresh: ItemDetail) {

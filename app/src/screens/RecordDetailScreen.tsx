@@ -23,6 +23,8 @@ import type { ScreenProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import { useDeleteItemMutation } from '@store/api/records.api';
 
+const FIGURE_TYPES = ['money', 'number', 'date'];
+
 function Entry({ item, set }: { item: ItemDetail; set: RecordSet }) {
   const t = useT();
   const format = useFormat();
@@ -30,6 +32,11 @@ function Entry({ item, set }: { item: ItemDetail; set: RecordSet }) {
   const navigation = useNavigation();
   const title = entryTitle(set.fields, item.values, useLanguage()) || t('entry.untitled');
   const attachments = attachmentsOf(set.fields, item);
+  const figures = set.fields
+    .filter(field => field.showInList && FIGURE_TYPES.includes(field.type))
+    .map(field => ({ label: field.label, value: textOf(field, item.values[field.key]) }))
+    .filter(figure => figure.value)
+    .slice(0, 2);
   const fileRow = (file: FileItem) => (
     <FileRow
       key={file.id}
@@ -42,7 +49,7 @@ function Entry({ item, set }: { item: ItemDetail; set: RecordSet }) {
 
   return (
     <>
-      <Banner title={title} tag={set.name} />
+      <Banner title={title} tag={set.name} figures={figures.length > 0 ? figures : undefined} />
       <Section caption={t('entry.details')}>
         {set.fields.map(field => {
           const value = item.values[field.key];
@@ -127,7 +134,6 @@ export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
   return (
     <PageFrame
       title={t('entry.title')}
-      subtitle={set?.name}
       query={query}
       footer={item && mayWrite(item.recordSetId) && <EntryActions item={item} />}
     >

@@ -37,23 +37,32 @@ const WIDTHS: Record<FieldType, number> = {
   fileLink: 84,
 };
 
+const LETTER_WIDTH = 7;
+const CELL_MARGINS = 24;
+
 interface TableColumn {
   field: Field;
   width: number;
   isFigure: boolean;
 }
 
-function useColumns(fields: Field[], room: number): TableColumn[] {
+const longest = (texts: string[]): number => Math.max(0, ...texts.map(text => text.length));
+
+/** A column grows so that neither a word of its heading nor a figure has to break. */
+function useColumns(fields: Field[], items: RecordItem[], room: number): TableColumn[] {
   const { fontScale } = useWindowDimensions();
+  const textOf = useValueText();
   return useMemo(() => {
-    const least = (field: Field) => u(WIDTHS[field.type]) * fontScale;
-    const stretch = Math.max(room / fields.reduce((sum, field) => sum + least(field), 0), 1);
-    return fields.map(field => ({
-      field,
-      width: Math.floor(least(field) * stretch),
-      isFigure: field.type === 'money' || field.type === 'number',
-    }));
-  }, [fields, room, fontScale]);
+    const columns = fields.map(field => {
+      const isFigure = field.type === 'money' || field.type === 'number';
+      const figures = isFigure ? items.map(item => textOf(field, item.values[field.key])) : [];
+      const letters = Math.max(longest(field.label.split(' ')), longest(figures));
+      const units = Math.max(WIDTHS[field.type], letters * LETTER_WIDTH + CELL_MARGINS);
+      return { field, isFigure, width: u(units) * fontScale };
+    });
+    const stretch = Math.max(room / columns.reduce((sum, { width }) => sum + width, 0), 1);
+    return columns.map(column => ({ ...column, width: Math.floor(column.width * stretch) }));
+  }, [fields, items, room, fontScale, textOf]);
 }
 
 const DIRECTIONS = {
@@ -96,8 +105,14 @@ type TableRowProps = { item: RecordItem; columns: TableColumn[] } & Pick<
 const TableRow = memo(function TableRowOf({ item, columns, onOpen }: TableRowProps) {
   const styles = useStyles();
   const textOf = useValueText();
+  const texts = columns.map(({ field }) => textOf(field, item.values[field.key]) || '–');
   return (
-    <Tap role="row" onPress={() => onOpen(item.id)} style={styles.row}>
+    <Tap
+      role="row"
+      aria-label={texts.join(', ')}
+      onPress={() => onOpen(item.id)}
+      style={styles.row}
+    >
       {columns.map(({ field, width, isFigure }, index) => (
         <View key={field.key} role="cell" style={[styles.cell, { width }]}>
           <Text
@@ -105,7 +120,7 @@ const TableRow = memo(function TableRowOf({ item, columns, onOpen }: TableRowPro
             numberOfLines={2}
             style={isFigure && styles.figure}
           >
-            {textOf(field, item.values[field.key]) || '–'}
+            {texts[index]}
           </Text>
         </View>
       ))}
@@ -125,7 +140,7 @@ export function ResultTable({
 }: ResultTableProps) {
   const styles = useStyles();
   const [room, setRoom] = useState(0);
-  const columns = useColumns(fields, room);
+  const columns = useColumns(fields, items, room);
   return (
     <ScrollView
       horizontal
