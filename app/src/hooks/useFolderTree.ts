@@ -1,26 +1,24 @@
-import { buildTree, INBOX_ID, pathTo } from '@ecm/core/files';
+import { buildTree, INBOX_ID, pathTo, type Folder } from '@ecm/core/files';
 import { useT } from '@i18n';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useFoldersQuery } from '@store/api/files.api';
-import { useMemo } from 'react';
 
-export const PATH_SEPARATOR = ' / ';
+/** Built once for each reply, however many parts of a screen ask for it. */
+const shapeOf = weakMapMemoize((folders: Folder[] | undefined, inboxName: string) => {
+  const tree = buildTree(
+    (folders ?? []).map(folder =>
+      folder.id === INBOX_ID ? { ...folder, name: inboxName } : folder,
+    ),
+  );
+  const pathText = (folderId: string | null): string =>
+    pathTo(tree, folderId)
+      .map(folder => folder.name)
+      .join(' / ');
+  return { tree, pathText };
+});
 
 /** Every readable folder, with the Inbox named in the user's language. */
 export function useFolderTree() {
-  const inboxName = useT()('files.inbox');
   const query = useFoldersQuery();
-  const { data } = query;
-  const shape = useMemo(() => {
-    const tree = buildTree(
-      (data ?? []).map(folder =>
-        folder.id === INBOX_ID ? { ...folder, name: inboxName } : folder,
-      ),
-    );
-    const pathText = (folderId: string | null): string =>
-      pathTo(tree, folderId)
-        .map(folder => folder.name)
-        .join(PATH_SEPARATOR);
-    return { tree, pathText };
-  }, [data, inboxName]);
-  return { query, ...shape };
+  return { query, ...shapeOf(query.data, useT()('files.inbox')) };
 }

@@ -34,7 +34,7 @@ export const TreeRow = memo(function TreeRow(props: TreeRowProps) {
   ];
   const paddingLeft = Math.min(depth, MAX_INDENTS) * u(12);
   return (
-    <View style={[styles.row, current && styles.current, { height, paddingLeft }]}>
+    <View style={[styles.row, current && !disabled && styles.current, { height, paddingLeft }]}>
       {isOpen === undefined ? (
         <View style={styles.twist} />
       ) : (

@@ -82,7 +82,7 @@ function Choices({
               tree={shown}
               openIds={openIds}
               onOpenIdsChange={setOpenIds}
-              currentId={chosen && isAllowed(chosen) ? chosenId : undefined}
+              currentId={chosenId}
               onPress={choose}
               isEnabled={isAllowed}
             />

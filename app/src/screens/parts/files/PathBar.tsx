@@ -65,6 +65,6 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
-    backgroundColor: colors.card,
+    backgroundColor: colors.tones.brand.fill,
   },
 }));
