@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@ecm/core/common';
+import { instantAfter, MINUTE_MS } from '@ecm/core/common';
 import { addDays, daysBetween, mondayOf, weekdayOf } from '@ecm/core/schedule';
 import { zoneOf } from '@ecm/core/zone';
 import { ok, type Api } from '../../e2e/support/api';
@@ -23,7 +23,7 @@ const APPOINTMENTS = [
 
 export async function fillSchedule(staff: Staff) {
   const { admin, editor, member } = staff;
-  const { date: today, timeZone, now } = await ok(admin.get('/time/clock'));
+  const { date: today, timeZone } = await ok(admin.get('/time/clock'));
   const zone = zoneOf(timeZone);
   const monday = mondayOf(today);
 
@@ -68,7 +68,8 @@ export async function fillSchedule(staff: Staff) {
       await ok(admin.post('/time-entries', { userId, ...times }));
     }
   }
-  const clockIn = new Date(Date.parse(now) - 95 * MINUTE_MS).toISOString();
-  await ok(admin.post('/time-entries', { userId: admin.userId, clockIn, clockOut: null }));
+  const { id, clockIn } = await ok(admin.post('/time/clock-in'));
+  const earlier = instantAfter(new Date(clockIn), -95 * MINUTE_MS);
+  await ok(admin.patch(`/time-entries/${id}`, { clockIn: earlier }));
   return { eventId };
 }

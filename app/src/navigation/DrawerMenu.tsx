@@ -17,7 +17,7 @@ import { useRoleName } from '@hooks/useRoleName';
 import { useSession } from '@hooks/useSession';
 import { useSignOut } from '@hooks/useSignOut';
 import { useT, type StringKey } from '@i18n';
-import { space } from '@theme';
+import { radius, space, useColors, useWide } from '@theme';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Destination } from './links';
@@ -98,6 +98,8 @@ function RecordSetGroups({ current, onGo, isAdmin }: DrawerMenuProps & { isAdmin
 export function DrawerMenu({ current, onGo }: DrawerMenuProps) {
   const t = useT();
   const roleName = useRoleName();
+  const colors = useColors();
+  const wide = useWide();
   const signOut = useSignOut();
   const { top, bottom } = useSafeAreaInsets();
   const { me, profile } = useSession();
@@ -121,7 +123,8 @@ export function DrawerMenu({ current, onGo }: DrawerMenuProps) {
 
   return (
     <View role="navigation" aria-label={t('menu.title')} style={styles.fill}>
-      <NavyPanel style={[styles.profile, { paddingTop: top + space.gutter }]}>
+      <View style={{ height: top, backgroundColor: colors.bar }} />
+      <NavyPanel style={[styles.profile, wide && styles.profileCard]}>
         <Monogram name={me.displayName} />
         <Column grow gap="xs">
           <Text variant="heading" color="onBar" numberOfLines={2}>
@@ -159,6 +162,7 @@ export function DrawerMenu({ current, onGo }: DrawerMenuProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   profile: { flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.gutter },
+  profileCard: { margin: space.gap, marginBottom: 0, borderRadius: radius.card },
   groups: { gap: space.gap, padding: space.gap },
   version: { justifyContent: 'center' },
 });

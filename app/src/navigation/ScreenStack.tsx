@@ -1,10 +1,15 @@
 import { DialogProvider, ToastProvider } from '@components';
-import { DarkTheme, DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { schemes, useColors } from '@theme';
 import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { DrawerLayout } from './DrawerLayout';
-import { destinationOf, linkingFor, type Destination } from './links';
+import { destinationOf, linkingFor, stackUpTo } from './links';
 import { routesFor, type Audience } from './routeTable';
 import { ScreenSetting } from './ScreenSetting';
 import type { RouteName } from './types';
@@ -12,7 +17,7 @@ import type { RouteName } from './types';
 export interface ScreenStackProps {
   audience: Audience;
   /** The screens that it starts with, from the bottom up. */
-  start: RouteName[];
+  start: [RouteName, ...RouteName[]];
   /** The link that the app was opened with, until a stack has followed it. */
   launchLink?: string;
   onLinkFollowed: () => void;
@@ -25,18 +30,24 @@ const documentTitle = {
   formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · ECM` : 'ECM'),
 };
 
-/** A linked screen sits on the first one, so that going back leads somewhere. */
-function firstRoutes(start: RouteName[], linked?: Destination): Destination[] {
-  const routes = start.map(name => ({ name }));
-  return linked ? [...routes.slice(0, 1).filter(({ name }) => name !== linked.name), linked] : routes;
-}
-
-export function ScreenStack({ audience, start, launchLink, onLinkFollowed, followsLinks }: ScreenStackProps) {
+export function ScreenStack({
+  audience,
+  start,
+  launchLink,
+  onLinkFollowed,
+  followsLinks,
+}: ScreenStackProps) {
   const colors = useColors();
+  const [home] = start;
   const routes = useMemo(() => routesFor(audience), [audience]);
-  const linking = useMemo(() => linkingFor(routes, followsLinks), [routes, followsLinks]);
+  const linking = useMemo(
+    () => linkingFor(routes, home, followsLinks),
+    [routes, home, followsLinks],
+  );
   const [linked] = useState(() => (launchLink ? destinationOf(launchLink, routes) : undefined));
-  const [initialState] = useState(() => ({ routes: firstRoutes(start, linked) }));
+  const [initialState] = useState(() => ({
+    routes: linked ? stackUpTo(home, linked) : start.map(name => ({ name })),
+  }));
   const signedIn = audience !== 'guest';
 
   // A guest's stack leaves a link that it cannot open to the stack that follows sign-in.
@@ -52,12 +63,25 @@ export function ScreenStack({ audience, start, launchLink, onLinkFollowed, follo
   }, [colors]);
 
   return (
-    <NavigationContainer theme={theme} linking={linking} initialState={initialState} documentTitle={documentTitle}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={documentTitle}
+    >
       <ToastProvider>
         <DialogProvider>
           <Stack.Navigator
             screenOptions={{ headerShown: false }}
-            layout={signedIn ? ({ state, navigation, children }) => <DrawerLayout state={state} dispatch={navigation.dispatch}>{children}</DrawerLayout> : undefined}
+            layout={
+              signedIn
+                ? ({ state, navigation, children }) => (
+                    <DrawerLayout state={state} dispatch={navigation.dispatch}>
+                      {children}
+                    </DrawerLayout>
+                  )
+                : undefined
+            }
           >
             {Object.entries(routes).map(([name, { screen, kind }]) => (
               <Stack.Screen

@@ -1,12 +1,22 @@
 import { CoveredContext } from '@components';
 import { useSession } from '@hooks/useSession';
 import { FormatProvider } from '@i18n';
+import { useEscape } from '@platform/useEscape';
 import { useDataStoreQuery } from '@store/api/accounts.api';
-import { useCallback, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useCallback, useContext, useEffect, useState } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { ScreenStack, type ScreenStackProps } from './ScreenStack';
 
 function SignedInStack(props: Omit<ScreenStackProps, 'start'>) {
+  // While covered, these screens take neither the back button nor the keyboard.
+  const covered = useContext(CoveredContext);
+  useEscape(covered, BackHandler.exitApp);
+  useEffect(() => {
+    if (covered) {
+      Keyboard.dismiss();
+    }
+  }, [covered]);
+
   return (
     <FormatProvider region={useDataStoreQuery().data}>
       <ScreenStack {...props} start={['Dashboard']} />
@@ -37,7 +47,11 @@ export function Shell({ openedWith }: { openedWith?: string }) {
       {mounted && (
         <View key={scope} aria-hidden={!signedIn} style={signedIn ? styles.shown : styles.covered}>
           <CoveredContext value={!signedIn}>
-            <SignedInStack {...link} audience={me?.role.isAdmin ? 'admin' : 'member'} followsLinks={signedIn} />
+            <SignedInStack
+              {...link}
+              audience={me?.role.isAdmin ? 'admin' : 'member'}
+              followsLinks={signedIn}
+            />
           </CoveredContext>
         </View>
       )}
@@ -45,7 +59,12 @@ export function Shell({ openedWith }: { openedWith?: string }) {
         <View style={StyleSheet.absoluteFill}>
           <FormatProvider>
             {/* A browser keeps the covered screen's address, so that a reload also returns there. */}
-            <ScreenStack {...link} audience="guest" start={profile ? ['Servers', 'SignIn'] : ['Servers']} followsLinks={!mounted || Platform.OS !== 'web'} />
+            <ScreenStack
+              {...link}
+              audience="guest"
+              start={profile ? ['Servers', 'SignIn'] : ['Servers']}
+              followsLinks={!mounted || Platform.OS !== 'web'}
+            />
           </FormatProvider>
         </View>
       )}
@@ -56,5 +75,6 @@ export function Shell({ openedWith }: { openedWith?: string }) {
 const styles = StyleSheet.create({
   shown: { flex: 1 },
   // On a phone, `display: none` would destroy the native screens and their scroll positions.
-  covered: Platform.OS === 'web' ? { display: 'none' } : { flex: 1, opacity: 0, pointerEvents: 'none' },
+  covered:
+    Platform.OS === 'web' ? { display: 'none' } : { flex: 1, opacity: 0, pointerEvents: 'none' },
 });

@@ -1,6 +1,12 @@
 import { APP_SCHEME } from '@ecm/core/connect';
 import { basePath } from '@platform/basePath';
-import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 import type { Routes } from './routeTable';
 
 export interface Destination {
@@ -27,7 +33,10 @@ export function destinationOf(link: string, routes: Routes): Destination | undef
     if (!spec) {
       return undefined;
     }
-    const params = spec.fragment && fragment ? { ...route.params, [spec.fragment]: decodeURIComponent(fragment) } : route.params;
+    const params =
+      spec.fragment && fragment
+        ? { ...route.params, [spec.fragment]: decodeURIComponent(fragment) }
+        : route.params;
     return { name: route.name, params };
   } catch {
     return undefined;
@@ -42,14 +51,23 @@ export function linkTo({ name, params }: Destination, routes: Routes): string {
   return `${basePath()}${page.slice(1)}${secret ? `#${encodeURIComponent(String(secret[1]))}` : ''}`;
 }
 
+/** A linked screen sits on the home screen, so that going back leads somewhere. */
+export const stackUpTo = (home: string, destination: Destination): Destination[] =>
+  destination.name === home ? [destination] : [{ name: home }, destination];
+
 /** Follows links while the app runs. The link that it was launched with sets the first state instead. */
-export const linkingFor = (routes: Routes, enabled: boolean): LinkingOptions<ParamListBase> => ({
+export const linkingFor = (
+  routes: Routes,
+  home: string,
+  enabled: boolean,
+): LinkingOptions<ParamListBase> => ({
   enabled,
   prefixes: [APP_SCHEME],
+  config: { initialRouteName: home, screens: {} },
   getInitialURL: () => null,
   getStateFromPath(path) {
     const destination = destinationOf(path, routes);
-    return destination && { routes: [destination] };
+    return destination && { routes: stackUpTo(home, destination) };
   },
   getPathFromState(state) {
     const route = findFocusedRoute(state);

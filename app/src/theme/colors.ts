@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 export type Tone = 'neutral' | 'brand' | 'gold' | 'danger' | 'success';
 
@@ -60,7 +61,24 @@ const dark: Colors = {
 
 export const schemes = { light, dark };
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+const schemeNow = (): Colors => (Appearance.getColorScheme() === 'dark' ? dark : light);
+
+// One subscription serves every component: the web's `useColorScheme` renews its own on each
+// render, and can miss the change.
+const listeners = new Set<() => void>();
+let current = schemeNow();
+
+Appearance.addChangeListener(() => {
+  current = schemeNow();
+  listeners.forEach(listener => listener());
+});
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useColors = (): Colors => useSyncExternalStore(subscribe, () => current);
 
 /** What text and icons may be drawn in. */
 export type Ink = Tone | 'text' | 'quiet' | 'onBar' | 'onBarQuiet' | 'accent' | 'onAccent';

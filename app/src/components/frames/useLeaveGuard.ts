@@ -1,4 +1,5 @@
 import { useT } from '@i18n';
+import { useUnloadWarning } from '@platform/useUnloadWarning';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDialogs } from '@components/modals/DialogProvider';
@@ -13,6 +14,7 @@ export function useLeaveGuard(dirty: boolean, busy = false): void {
   const navigation = useNavigation();
   const [exit, setExit] = useState<NavigationAction>();
 
+  useUnloadWarning(dirty);
   usePreventRemove(dirty, ({ data }) => setExit(data.action));
 
   useEffect(() => {

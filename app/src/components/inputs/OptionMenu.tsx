@@ -1,7 +1,7 @@
 import { fold } from '@ecm/core/common';
 import { useT } from '@i18n';
 import { radius, shadows, space, TARGET, themedStyles, u, useColors } from '@theme';
-import { createContext, useContext, useMemo, useRef, useState, type ReactNode } from 'react';
+import { createContext, useContext, useId, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { Button } from '@components/buttons/Button';
@@ -26,6 +26,7 @@ export interface OptionMenuProps {
   children: (control: {
     role: 'combobox';
     'aria-expanded': boolean;
+    'aria-controls'?: string;
     onPress: () => void;
   }) => ReactNode;
 }
@@ -71,6 +72,7 @@ export function OptionMenu({
   const dropdown = useRef<IDropdownRef>(null as never);
   const [expanded, setExpanded] = useState(false);
   const [search, setSearch] = useState('');
+  const listId = useId();
   const searchable = options.length >= SEARCHABLE_FROM;
   const floats = centred || searchable || many;
 
@@ -125,6 +127,7 @@ export function OptionMenu({
             </View>
           )}
           flatListProps={{
+            id: listId,
             role: many ? 'group' : 'radiogroup',
             accessibilityLabel: label,
             CellRendererComponent: OptionRow,
@@ -141,7 +144,12 @@ export function OptionMenu({
           }}
         />
       </Picking>
-      {children({ role: 'combobox', 'aria-expanded': expanded, onPress: open })}
+      {children({
+        role: 'combobox',
+        'aria-expanded': expanded,
+        'aria-controls': expanded ? listId : undefined,
+        onPress: open,
+      })}
     </View>
   );
 }

@@ -42,7 +42,10 @@ function errorsOf<Values extends FieldValues>(faults: FieldFaults): FieldErrors<
   return errors;
 }
 
-/** A form that is checked by core's rules and shows the server's refusals beside their fields. */
+/**
+ * A form that is checked by core's rules and shows the server's refusals beside their fields.
+ * `save` returns false if the user called it off, which leaves the input unsaved.
+ */
 export function useSchemaForm<Values extends FieldValues, Output>(
   rules: Rules<Values, Output>,
   initial: Values,
@@ -71,28 +74,19 @@ export function useSchemaForm<Values extends FieldValues, Output>(
       );
     }
     const unplaced = faults.find(entry => !placed.includes(entry))?.[1];
-    setOutcome({
-      error,
-      failure: errorText(unplaced ?? (placed.length > 0 ? { code: 'invalid_input' } : error)),
-    });
+    const shownInline = placed.length > 0 && !unplaced;
+    setOutcome({ error, failure: shownInline ? undefined : errorText(unplaced ?? error) });
   }
 
-  const run = form.handleSubmit(
-    async value => {
-      try {
-        await save(value);
+  const run = form.handleSubmit(async value => {
+    try {
+      if ((await save(value)) !== false) {
         form.reset(form.getValues());
-      } catch (error) {
-        showRefusal(error);
       }
-    },
-    errors =>
-      setOutcome({
-        failure:
-          (get(errors, 'whole.message') as string | undefined) ??
-          errorText({ code: 'invalid_input' }),
-      }),
-  );
+    } catch (error) {
+      showRefusal(error);
+    }
+  });
 
   function submit(): void {
     if (!running.current) {
@@ -104,11 +98,9 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     }
   }
 
-  return {
-    ...form,
-    ...outcome,
-    submit,
-    busy: form.formState.isSubmitting,
-    dirty: form.formState.isDirty,
-  };
+  const { errors, isSubmitting, isDirty } = form.formState;
+  const summary =
+    (get(errors, 'whole.message') as string | undefined) ?? errorText({ code: 'invalid_input' });
+  const failure = outcome.failure ?? (Object.keys(errors).length > 0 ? summary : undefined);
+  return { ...form, submit, busy: isSubmitting, dirty: isDirty, error: outcome.error, failure };
 }

@@ -7,7 +7,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -86,17 +86,15 @@ export function Overlay({
         style={[styles.stage, styles[place], { paddingTop: top + space.lg }]}
       >
         <Animated.View
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.panel, styles[`${place}Panel`], slide]}
         >
           {children}
         </Animated.View>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
+        {/* A responder, since a pressable would take part in the dialog's focus order. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
           style={StyleSheet.absoluteFill}
         />
       </KeyboardAvoidingView>
