@@ -39,6 +39,10 @@ export const createRecords: Migration = async (db, { dialect, text }) => {
     .on('items')
     .columns(['recordSetId', 'updatedAt', 'no'])
     .execute();
+  if (dialect === 'sqlite') {
+    // The table is its own key's index there, and skipping whole rows makes a far page slow.
+    await db.schema.createIndex('itemsInOrder').on('items').column('no').execute();
+  }
   for (const statement of numberedSearch[dialect].statements(ITEM_SEARCH)) {
     await sql.raw(statement).execute(db);
   }
@@ -49,6 +53,7 @@ export const createRecords: Migration = async (db, { dialect, text }) => {
     .addColumn('itemNo', itemNo, column =>
       column.notNull().references('items.no').onDelete('cascade'),
     )
+    .addColumn('options', 'bigint', column => column.notNull())
     .addPrimaryKeyConstraint('itemKeysInOrder', ['fieldId', 'key', 'itemNo'])
     .modifyEnd(storedInKeyOrder)
     .execute();
@@ -61,6 +66,7 @@ export const createRecords: Migration = async (db, { dialect, text }) => {
     .createTable('optionCounts')
     .addColumn('fieldId', 'integer', column => column.notNull())
     .addColumn('key', text, column => column.notNull())
+    .addColumn('number', 'integer', column => column.notNull())
     .addColumn('count', 'integer', column => column.notNull())
     .addPrimaryKeyConstraint('optionCountsByKey', ['fieldId', 'key'])
     .modifyEnd(storedInKeyOrder)

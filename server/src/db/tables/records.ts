@@ -39,6 +39,17 @@ export interface ItemKeyRow {
   fieldId: number;
   key: string;
   itemNo: number;
+  /** A bit for each of the entry's options, so that a filter tests the sort index alone. */
+  options: number;
+}
+
+/** An option of a select field that entries hold, by its sort key. */
+export interface OptionCountRow {
+  fieldId: number;
+  key: string;
+  /** Counts up from 0 within a set, as its options come into use. */
+  number: number;
+  count: number;
 }
 
 export interface ItemFileRow {
@@ -55,7 +66,6 @@ export interface RecordsTables {
   recordSets: RecordSetRow;
   items: ItemRow;
   itemKeys: ItemKeyRow;
-  /** How many entries hold each option of a select field, by its sort key. */
-  optionCounts: { fieldId: number; key: string; count: number };
+  optionCounts: OptionCountRow;
   itemFiles: ItemFileRow;
 }

@@ -1,4 +1,4 @@
-import { sortKeyOf, type StoredValues } from '@ecm/core/records';
+import { MAX_FIELDS_EVER, sortKeyOf, type StoredValues } from '@ecm/core/records';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
@@ -14,18 +14,43 @@ const insertKeys = preparedShapes((db, count: number, values) =>
       fieldId: sql<number>`${values[`field${index}`]}`,
       key: sql<string>`${values[`key${index}`]}`,
       itemNo: sql<number>`${values.no}`,
+      options: sql<number>`${values.options}`,
     })),
   ),
 );
 
-const countOption = prepared((db, { fieldId, key }: Option) =>
+const raiseCount = prepared((db, { fieldId, key }: Option) =>
   db
-    .insertInto('optionCounts')
-    .values({ fieldId, key, count: 1 })
-    .onConflict(conflict =>
-      conflict.columns(['fieldId', 'key']).doUpdateSet({ count: sql`"optionCounts"."count" + 1` }),
-    ),
+    .updateTable('optionCounts')
+    .set({ count: sql`"count" + 1` })
+    .where('fieldId', '=', fieldId)
+    .where('key', '=', key)
+    .returning('number'),
 );
+
+/** Counts one more entry for an option, and returns the option's number. */
+async function countOption(trx: Db, set: StoredSet, option: Option): Promise<number> {
+  const [known] = await raiseCount(trx, option);
+  if (known) {
+    return known.number;
+  }
+  const { last } = await trx
+    .selectFrom('optionCounts')
+    .select(({ fn }) => fn.max<number | null>('number').as('last'))
+    .where('fieldId', '>=', fieldIdOf(set, { number: 0 }))
+    .where('fieldId', '<', fieldIdOf(set, { number: MAX_FIELDS_EVER }))
+    .executeTakeFirstOrThrow();
+  const number = (last ?? -1) + 1;
+  await trx
+    .insertInto('optionCounts')
+    .values({ ...option, number, count: 1 })
+    .execute();
+  return number;
+}
+
+/** A double holds this many bits. A set's further options have none, and are looked up instead. */
+const OPTION_BITS = 53;
+const bitOf = (number: number): number => (number < OPTION_BITS ? 2 ** number : 0);
 
 /** Gives an entry that has none the sort keys of its values, and counts its options. */
 export async function addKeys(
@@ -34,8 +59,9 @@ export async function addKeys(
   no: number,
   stored: StoredValues,
 ): Promise<void> {
-  const values: Slots = { no };
+  const values: Slots = {};
   let count = 0;
+  let options = 0;
   for (const field of set.fields) {
     const value = stored[field.key];
     if (value !== undefined) {
@@ -44,12 +70,12 @@ export async function addKeys(
       values[`field${count}`] = fieldId;
       values[`key${count++}`] = key;
       if (field.type === 'select') {
-        await countOption(trx, { fieldId, key });
+        options += bitOf(await countOption(trx, set, { fieldId, key }));
       }
     }
   }
   if (count > 0) {
-    await insertKeys(trx, count, values);
+    await insertKeys(trx, count, Object.assign(values, { no, options }));
   }
 }
 
@@ -74,13 +100,21 @@ export async function dropKeys(trx: Db, no: number): Promise<void> {
 const selectOptionCount = prepared((db, { fieldId, key }: Option) =>
   db
     .selectFrom('optionCounts')
-    .select('count')
+    .select(['count', 'number'])
     .where('fieldId', '=', fieldId)
     .where('key', '=', key),
 );
 
-export const entriesWith = async (db: Db, option: Option): Promise<number> =>
-  (await selectOptionCount(db, option))[0]?.count ?? 0;
+export interface CountedOption extends Option {
+  count: number;
+  /** Its bit in `itemKeys.options`, or 0 if it has none. */
+  bit: number;
+}
+
+export async function readOption(db: Db, option: Option): Promise<CountedOption> {
+  const [row] = await selectOptionCount(db, option);
+  return { ...option, count: row?.count ?? 0, bit: row ? bitOf(row.number) : 0 };
+}
 
 /** Whether any entry has a value in the field. */
 export async function hasKeys(db: Db, fieldId: number): Promise<boolean> {

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@ecm/core/common';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { preparedShapes, type Slots } from '../../db/prepared-shapes';
-import { conditionsOn, matches, type Selection, type SelectionShape } from './item-selection';
+import { conditionsOnKey, matches, type Selection, type SelectionShape } from './item-selection';
 import { packedItem, unpackItem, type PackedItem, type StoredItem } from './items.repository';
 
 export interface Order {
@@ -60,8 +60,8 @@ const keyOfMatch = ({ byLink }: OrderShape, { fieldId, linkKey }: Slots): RawBui
     : sql`(select "key" from "itemKeys" where "itemNo" = found."no" and "fieldId" = ${fieldId})`;
 
 const filled = (shape: OrderShape, values: Slots): RawBuilder<unknown> => sql`
-  select "itemNo" as "no", "key" from "itemKeys" as sorted
-  where "fieldId" = ${values.fieldId} and ${conditionsOn(sql`sorted."itemNo"`, shape, values)}`;
+  select "itemNo" as "no", "key" from "itemKeys" as source
+  where "fieldId" = ${values.fieldId} and ${conditionsOnKey(shape, values)}`;
 
 const newest = pageStatement((shape, values) =>
   pageFrom(matches(shape, values), sql`"no" desc`, values),

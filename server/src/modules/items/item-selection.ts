@@ -4,12 +4,14 @@ import { preparedShapes, type Slots } from '../../db/prepared-shapes';
 import { numberedSearch } from '../../db/search/numbered-index';
 import { ITEM_SEARCH } from '../../db/tables/records';
 import { itemRange, type StoredSet } from '../record-sets/record-sets.repository';
-import type { Option } from './item-keys';
+import type { CountedOption } from './item-keys';
 
 /** What decides the text of a selection's SQL. */
 export interface SelectionShape {
   dialect: Dialect;
   filters: number;
+  /** Whether every filter's option has a bit. */
+  byBits: boolean;
   words: number;
   /** How many of the words, from the first, the search index is asked for. */
   lookedUp: number;
@@ -26,13 +28,14 @@ type Sql = RawBuilder<unknown>;
 export function selectionOf(
   dialect: Dialect,
   set: StoredSet,
-  filters: Option[],
+  filters: CountedOption[],
   words: string[],
   useSearchIndex: boolean,
 ): Selection {
   const { lookUp, toPattern } = numberedSearch[dialect];
   const lookedUp = words.filter(word => useSearchIndex && lookUp?.takes(word));
   const values: Slots = { ...itemRange(set), phrases: lookUp?.toPhrases(lookedUp) ?? null };
+  values.bits = filters.reduce((sum, filter) => sum + filter.bit, 0);
   filters.forEach(({ fieldId, key }, index) => {
     values[`field${index}`] = fieldId;
     values[`key${index}`] = key;
@@ -41,7 +44,13 @@ export function selectionOf(
     values[`word${index}`] = toPattern(word);
   });
   return {
-    shape: { dialect, filters: filters.length, words: words.length, lookedUp: lookedUp.length },
+    shape: {
+      dialect,
+      filters: filters.length,
+      byBits: filters.every(filter => filter.bit > 0),
+      words: words.length,
+      lookedUp: lookedUp.length,
+    },
     values,
   };
 }
@@ -62,11 +71,11 @@ const hasWords = ({ dialect, words }: SelectionShape, values: Slots, from: numbe
   );
 
 /** Tests the entry numbered `no`, leaving out the first filters and words that it is known to meet. */
-export function conditionsOn(
+function conditionsOn(
   no: Sql,
   shape: SelectionShape,
   values: Slots,
-  met = { filters: 0, words: 0 },
+  met: { filters: number; words: number },
 ): Sql {
   const options = indexes(met.filters, shape.filters).map(
     index =>
@@ -74,6 +83,15 @@ export function conditionsOn(
   );
   const words = sql`exists (select 1 from items where "no" = ${no} and ${hasWords(shape, values, met.words)})`;
   return allOf(met.words < shape.words ? [...options, words] : options);
+}
+
+/** Tests a row of `itemKeys`, known as `source`, whose entry meets the first `met` filters. */
+export function conditionsOnKey(shape: SelectionShape, values: Slots, met = 0): Sql {
+  const no = sql`source."itemNo"`;
+  return shape.byBits && met < shape.filters
+    ? sql`source.options & ${values.bits} = ${values.bits}
+        and ${conditionsOn(no, shape, values, { filters: shape.filters, words: 0 })}`
+    : conditionsOn(no, shape, values, { filters: met, words: 0 });
 }
 
 /** The casts matter: the driver binds numbers as floats, and FTS5 bounds its rows by integers only. */
@@ -89,9 +107,8 @@ export function matches(shape: SelectionShape, values: Slots): Sql {
       and ${conditionsOn(no, shape, values, { filters: 0, words: shape.lookedUp })}`;
   }
   if (shape.filters > 0) {
-    const no = sql`source."itemNo"`;
-    return sql`select ${no} as "no" from "itemKeys" as source where ${hasOption(values, 0)}
-      and ${conditionsOn(no, shape, values, { filters: 1, words: 0 })}`;
+    return sql`select "itemNo" as "no" from "itemKeys" as source where ${hasOption(values, 0)}
+      and ${conditionsOnKey(shape, values, 1)}`;
   }
   return sql`select "no" from items where ${inSet(sql`"no"`, values)} and ${hasWords(shape, values, 0)}`;
 }

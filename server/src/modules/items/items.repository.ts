@@ -19,11 +19,11 @@ export type PackedItem = { packed: string };
  * A row of `items` as one JSON text, which a driver hands over far quicker than ten columns.
  * Ids and instants are the server's own and need no escaping.
  */
-export const packedItem = sql.raw<string>(`
-  '["' || items.id || '","' || "recordSetId" || '",' || "no" || ',' || "version" || ',"' ||
-  "createdBy" || '","' || items."createdAt" || '","' || "updatedBy" || '","' || "updatedAt" || '",' ||
-  case when exists (select 1 from "itemFiles" where "itemNo" = "no") then 'true,' else 'false,' end ||
-  "data" || ']'`);
+export const packedItem = sql.raw<string>(`concat(
+  '["', items.id, '","', "recordSetId", '",', "no", ',', "version", ',"',
+  "createdBy", '","', items."createdAt", '","', "updatedBy", '","', "updatedAt",
+  case when exists (select 1 from "itemFiles" where "itemNo" = "no") then '",true,' else '",false,' end,
+  "data", ']')`);
 
 export function unpackItem({ packed }: PackedItem): StoredItem {
   const [id, recordSetId, no, version, createdBy, createdAt, updatedBy, updatedAt, hasLinks, data] =

@@ -5,14 +5,20 @@ import { openTestServer } from '../../testing';
 import { addRecordSet, INVOICE_FIELDS } from '../../testing/records';
 
 const NOTES = ['Größe März', 'Café "Nord" 100%', 'a_b\\c', '請求書', 'OR NOT *'];
-const REGION = { key: 'region', label: 'Region', type: 'select', options: ['North', 'South'] };
+const REGION = {
+  key: 'region',
+  label: 'Region',
+  type: 'select',
+  options: ['North', 'South', ...Array.from({ length: 60 }, (_, index) => `Zone ${index}`)],
+};
 
 /** Enough entries for each way of finding a page, with rare, common and empty values. */
 const valuesOf = index => ({
   number: `R-${index}`,
   amount: index % 3 ? (((index * 7919) % 400) - 100).toFixed(2) : undefined,
   status: index % 97 === 0 ? 'Disputed' : index % 5 ? 'Paid' : 'Open',
-  region: index % 7 ? 'North' : 'South',
+  // These options use up the bits of the sort index, so that South has none.
+  region: index < 60 && index > 0 ? `Zone ${index}` : index % 7 || index === 0 ? 'North' : 'South',
   note: index % 11 ? `common ${NOTES[index % 5]}` : undefined,
 });
 
@@ -55,7 +61,7 @@ describe('the result list', () => {
     const queries = fc.record({
       search: fc.constantFrom('', '', 'COMMON', 'grosse', 'rz', 'common é', 'r-69', 'nothing'),
       status: fc.constantFrom('', '', 'Paid', 'Open', 'Disputed'),
-      region: fc.constantFrom('', '', 'North', 'South'),
+      region: fc.constantFrom('', '', 'North', 'North', 'South', 'Zone 49'),
       sort: fc.constantFrom('', 'amount', '-amount', 'number', '-number', 'date', '-document'),
       place: fc.integer({ min: 0, max: 10 }),
     });

@@ -14,13 +14,16 @@ import {
   newestPage,
   type Order,
 } from './item-pages';
-import { entriesWith, type Option } from './item-keys';
+import { readOption, type Option } from './item-keys';
 import type { StoredItem } from './items.repository';
 import { toRecordItems } from './present-items';
 import { refreshSearch } from './refresh-search';
 
 /** Up to this many entries, reading each one's text is quicker than asking the search index. */
 const FEW = 500;
+
+/** A step along an index that tests bits alone is about this much quicker than a look-up. */
+const STEPS_PER_LOOK_UP = 12;
 
 function requireField(set: StoredSet, key: string, parameter: string): NumberedField {
   const field = set.fields.find(other => other.key === key);
@@ -57,16 +60,9 @@ async function select(
   words: string[],
 ): Promise<{ selection: Selection; total?: number }> {
   const { dialect } = context.database;
-  const counted = [];
-  for (const filter of filters) {
-    counted.push({
-      filter,
-      count: await entriesWith(db, filter),
-    });
-  }
-  counted.sort((a, b) => a.count - b.count);
-  const fewest = counted[0]?.count ?? set.itemCount;
-  const rarestFirst = counted.map(({ filter }) => filter);
+  const rarestFirst = await Promise.all(filters.map(filter => readOption(db, filter)));
+  rarestFirst.sort((a, b) => a.count - b.count);
+  const fewest = rarestFirst[0]?.count ?? set.itemCount;
   return {
     selection: selectionOf(dialect, set, rarestFirst, words, fewest > FEW),
     total: filters.length <= 1 && words.length === 0 ? fewest : undefined,
@@ -84,7 +80,9 @@ async function sortedPage(
   const end = Math.min(offset + PAGE_SIZE, total);
   // Walking the sort index passes about this many entries. Sorting the matches takes `total`.
   const passed = (end * set.itemCount) / total;
-  if (order.linkKey !== null || passed > total) {
+  const { byBits, words } = selection.shape;
+  const walk = byBits && words === 0 ? passed / STEPS_PER_LOOK_UP : passed;
+  if (order.linkKey !== null || walk > total) {
     return gatheredPage(db, selection, order, offset);
   }
   const rows = await indexedPage(db, selection, order, offset);

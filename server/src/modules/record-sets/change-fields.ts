@@ -1,7 +1,7 @@
 import { Problem } from '@ecm/core/problems';
 import { redesign, sortKeyOf, type FieldDraft, type NumberedField } from '@ecm/core/records';
 import type { Db } from '../../db/database';
-import { entriesWith, forgetUnusedOptions, hasKeys } from '../items/item-keys';
+import { readOption, forgetUnusedOptions, hasKeys } from '../items/item-keys';
 import { hasFieldLinks, hideFieldLinks } from '../links/links.repository';
 import { fieldIdOf, itemRange, type StoredSet } from './record-sets.repository';
 
@@ -14,7 +14,7 @@ async function retiredInUse(trx: Db, set: StoredSet, field: NumberedField): Prom
   const inUse = [];
   for (const option of field.retiredOptions) {
     const key = sortKeyOf('select', option);
-    if ((await entriesWith(trx, { fieldId: fieldIdOf(set, field), key })) > 0) {
+    if ((await readOption(trx, { fieldId: fieldIdOf(set, field), key })).count > 0) {
       inUse.push(option);
     }
   }

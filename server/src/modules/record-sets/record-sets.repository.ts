@@ -1,9 +1,4 @@
-import {
-  MAX_FIELDS_EVER,
-  type Design,
-  type NumberedField,
-  type RecordSet,
-} from '@ecm/core/records';
+import { MAX_FIELDS_EVER, type Design, type RecordSet } from '@ecm/core/records';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { RecordSetRow } from '../../db/tables/records';
@@ -20,7 +15,7 @@ export const itemRange = ({ number }: Numbered): { after: number; before: number
   before: (number + 1) * ITEM_NUMBERS,
 });
 
-export const fieldIdOf = (set: Numbered, field: NumberedField): number =>
+export const fieldIdOf = (set: Numbered, field: Numbered): number =>
   set.number * MAX_FIELDS_EVER + field.number;
 
 export const toStoredSet = ({ design, ...row }: RecordSetRow): StoredSet => ({
