@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { network, renderApp, restartApp } from '@testing';
-import { deviceFiles, nextDocumentPick, nextPhoto, picture, storedIn } from '@testing/picks';
+import { deviceFiles, nextDocumentPick, nextPhoto, picture, press, storedIn } from '@testing/picks';
 import { PDFDocument } from 'pdf-lib';
 import { launchCamera } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
-
-const press = async (user, name) =>
-  user.press(await screen.findByRole('button', { name, disabled: false }));
 
 /** A page is told by its shape: 100 high, and as wide as given. */
 const page = width => picture(width, 100).jpeg().toBuffer();

@@ -1,4 +1,5 @@
-import { Button, Frame, ItemList, PageFrame, Row, type IconButtonProps } from '@components';
+import { Button, Frame, PageFrame, Row, type IconButtonProps } from '@components';
+import { PageList } from '@components/uploads/PageList';
 import { ScanIntro } from '@components/uploads/ScanIntro';
 import { useOffline } from '@hooks/useOffline';
 import { useScan } from '@hooks/useScan';
@@ -29,7 +30,7 @@ export function ScanScreen() {
     );
   }
 
-  const pages = draft.parts.map((page, index) => ({ page, number: index + 1 }));
+  const pages = draft.parts;
   const blocked = busy || offline;
   return (
     <Frame
@@ -72,10 +73,9 @@ export function ScanScreen() {
         </>
       }
     >
-      <ItemList
-        items={pages}
-        keyOf={({ page }) => page.id}
-        renderItem={({ page, number }) => (
+      <PageList
+        pages={pages}
+        renderPage={(page, number) => (
           <ScanPage
             scan={draft}
             page={page}
@@ -86,7 +86,6 @@ export function ScanScreen() {
           />
         )}
         footer={<UploadSummary withoutDraft />}
-        empty={{ icon: 'scanner', title: t('scan.first') }}
       />
     </Frame>
   );

@@ -1,4 +1,5 @@
 import { pick, provided } from '@react-native-documents/picker';
+import { screen } from '@testing-library/react-native';
 import { files } from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import sharp from 'sharp';
@@ -51,4 +52,10 @@ export async function storedIn({ admin }, folderId = 'inbox') {
       bytes: (await admin.get(`/files/${file.id}/content`)).bytes,
     })),
   );
+}
+
+/** Presses the first button of that name, once it can be pressed. */
+export async function press(user, name: string | RegExp) {
+  const [button] = await screen.findAllByRole('button', { name, disabled: false });
+  await user.press(button);
 }

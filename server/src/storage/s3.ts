@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { open, unlink, writeFile } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { paginateListObjectsV2, S3, type S3ServiceException } from '@aws-sdk/client-s3';
-import { SECOND_MS } from '@ecm/core/common';
+import { MINUTE_MS, SECOND_MS } from '@ecm/core/common';
 import { Problem } from '@ecm/core/problems';
 import { OperatorError } from '../operator-error';
 import type { S3Address } from './s3-address';
 import type { Storage } from './storage';
 
 const FULL = /^(QuotaExceeded|XMinioStorageFull|XMinioAdminBucketQuotaExceeded)$/;
+
+/** The default of 50 sockets would let slow downloads hold up everything else. */
+const AGENT = { maxSockets: Infinity };
 
 function refuse(cause: S3ServiceException): never {
   const full = FULL.test(cause.name) || cause.$metadata?.httpStatusCode === 507;
@@ -31,8 +35,19 @@ const connect = ({ region, endpoint, credentials }: S3Address): S3 =>
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
     maxAttempts: 2,
-    requestHandler: { connectionTimeout: 3 * SECOND_MS, socketTimeout: 8 * SECOND_MS },
+    requestHandler: {
+      connectionTimeout: 3 * SECOND_MS,
+      socketTimeout: 15 * SECOND_MS,
+      httpAgent: AGENT,
+      httpsAgent: AGENT,
+    },
   });
+
+/** A body goes at the pace of whoever downloads it, so it may rest far longer than a request. */
+const patient = (body: IncomingMessage): Readable =>
+  body.complete
+    ? body
+    : body.setTimeout(2 * MINUTE_MS, () => body.destroy(new Problem('unavailable')));
 
 /**
  * Holds a stream in a nameless local file, since one PUT needs the length first. Unlike a
@@ -83,7 +98,7 @@ export async function openS3Storage(address: S3Address): Promise<Storage> {
     client
       .getObject({ Bucket, Key: root + key, Range: range && `bytes=${range.start}-${range.end}` })
       .then(
-        ({ Body }) => Body as Readable,
+        ({ Body }) => patient(Body as IncomingMessage),
         error => (error.name === 'NoSuchKey' ? undefined : refuse(error)),
       );
 

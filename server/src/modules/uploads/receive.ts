@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import { finished, Transform, type Readable } from 'node:stream';
+import { finished, type Readable, type Transform } from 'node:stream';
 import { MAX_UPLOAD_BYTES } from '@ecm/core/common';
 import { checked, Problem } from '@ecm/core/problems';
 import {
@@ -14,16 +13,13 @@ import {
   type UploadKind,
 } from '@ecm/core/uploads';
 import { Busboy, type BusboyHeaders, type BusboyInstance } from '@fastify/busboy';
-import { HEAD_BYTES } from './media-type';
+import { createMeter, type Reading } from './meter';
 
 /** Room for the text fields and the parts' headers. */
 const MAX_BODY_BYTES = MAX_UPLOAD_BYTES + 1024 * 1024;
 
-export interface Part {
+export interface Part extends Reading {
   key: string;
-  size: number;
-  sha256: string;
-  head: Buffer;
 }
 
 export interface Received {
@@ -54,24 +50,6 @@ function openParser(request: IncomingMessage): BusboyInstance {
   } catch {
     throw new Problem('bad_request');
   }
-}
-
-/** Passes a part through while counting and hashing it. */
-function createMeter(): { meter: Transform; reading(): Omit<Part, 'key'> } {
-  const hash = createHash('sha256');
-  let size = 0;
-  let head = Buffer.alloc(0);
-  const meter = new Transform({
-    transform(chunk: Buffer, _encoding, done) {
-      if (size < HEAD_BYTES) {
-        head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES - size)]);
-      }
-      size += chunk.length;
-      hash.update(chunk);
-      done(null, chunk);
-    },
-  });
-  return { meter, reading: () => ({ size, head, sha256: hash.digest('hex') }) };
 }
 
 /** Browsers and curl spell a quote or line break in a part's file name this way. */
