@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   buildTree,
   childrenOf,
+  MAX_FOLDER_DEPTH,
   rightBelow,
   type FolderRight,
   type RightsHolder,
@@ -23,19 +24,34 @@ export interface FolderTree extends Tree<StoredFolder> {
 
 const trees = new LRUCache<string, FolderTree>({ max: 4 });
 
+const COLUMNS = ['id', 'parentId', 'name', 'readRoleIds', 'writeRoleIds', 'trashId'] as const;
+
+const selectFolder = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('folders').select(COLUMNS).where('id', '=', id),
+);
+
 const selectVersion = prepared(db => db.selectFrom('treeVersion').selectAll());
 
 /** The version comes in the same statement, so it is the one that these rows belong to. */
 const selectFolders = prepared(db =>
   db
     .selectFrom(['folders', 'treeVersion'])
-    .select(['id', 'parentId', 'name', 'readRoleIds', 'writeRoleIds', 'trashId', 'shape'])
+    .select([...COLUMNS, 'shape'])
     .orderBy('sortKey')
     .orderBy('id'),
 );
 
 const parseList = (json: string | null): string[] | null =>
   json === null ? null : (JSON.parse(json) as string[]);
+
+const toStored = (row: Pick<FolderRow, (typeof COLUMNS)[number]>): StoredFolder => ({
+  id: row.id,
+  parentId: row.parentId,
+  name: row.name,
+  trashId: row.trashId,
+  readRoleIds: parseList(row.readRoleIds),
+  writeRoleIds: parseList(row.writeRoleIds),
+});
 
 function deriveRights(tree: Tree<StoredFolder>, role: RightsHolder): Map<string, FolderRight> {
   const rights = new Map<string, FolderRight>();
@@ -73,17 +89,23 @@ export async function readTree(db: Db): Promise<FolderTree> {
     return known;
   }
   const rows = await selectFolders(db, {});
-  const folders = rows.map(({ id, parentId, name, trashId, readRoleIds, writeRoleIds }) => ({
-    id,
-    parentId,
-    name,
-    trashId,
-    readRoleIds: parseList(readRoleIds),
-    writeRoleIds: parseList(writeRoleIds),
-  }));
-  const tree = withRights(buildTree(folders));
+  const tree = withRights(buildTree(rows.map(toStored)));
   trees.set(found(rows[0]).shape, tree);
   return tree;
+}
+
+/**
+ * A tree of one folder and those above it, which is enough to decide its rights. An import that
+ * creates folder after folder would otherwise read the whole tree again for each.
+ */
+export async function readLineage(db: Db, id: string | null): Promise<FolderTree> {
+  const folders: StoredFolder[] = [];
+  for (let next = id; next !== null && folders.length < MAX_FOLDER_DEPTH;) {
+    const folder = toStored(found((await selectFolder(db, { id: next }))[0]));
+    folders.push(folder);
+    next = folder.parentId;
+  }
+  return withRights(buildTree(folders));
 }
 
 /** Has to follow every write to `folders`, before the tree is read again. */

@@ -17,6 +17,11 @@ export const nameColumns = (name: string): Pick<FolderRow, 'name' | 'nameKey' | 
   sortKey: naturalKey(name),
 });
 
+export async function countFolders(db: Db): Promise<number> {
+  const all = db.selectFrom('folders').select(eb => eb.fn.countAll<number>().as('count'));
+  return (await all.executeTakeFirstOrThrow()).count;
+}
+
 export async function insertFolder(trx: Db, folder: StoredFolder): Promise<void> {
   const row = { ...folder, ...nameColumns(folder.name), ...listColumns(folder), fileCount: 0 };
   await trx.insertInto('folders').values(row).execute();

@@ -18,8 +18,14 @@ import { moveSelection } from '../files/move';
 import { requireRole } from '../roles/roles.repository';
 import type { Actor } from '../sessions/actor';
 import { freeFolderName, requireParent } from './folder-rules';
-import { readTree } from './folder-tree';
-import { insertFolder, listColumns, nameColumns, updateFolder } from './folders.repository';
+import { readLineage, readTree } from './folder-tree';
+import {
+  countFolders,
+  insertFolder,
+  listColumns,
+  nameColumns,
+  updateFolder,
+} from './folders.repository';
 import { describeFolder } from './list-folders';
 
 async function checkLists(trx: Db, actor: Actor, lists: Partial<RoleLists>): Promise<void> {
@@ -35,12 +41,12 @@ async function checkLists(trx: Db, actor: Actor, lists: Partial<RoleLists>): Pro
 
 export async function createFolder(trx: Db, actor: Actor, input: NewFolder): Promise<Folder> {
   const { name, parentId = null } = input;
-  const tree = await readTree(trx);
+  const tree = await readLineage(trx, parentId);
   requireParent(tree, actor, parentId);
   if (input.readRoleIds || input.writeRoleIds) {
     await checkLists(trx, actor, input);
   }
-  if (tree.byId.size >= MAX_FOLDERS) {
+  if ((await countFolders(trx)) >= MAX_FOLDERS) {
     throw new Problem('folder_limit', { max: MAX_FOLDERS });
   }
   if (pathTo(tree, parentId).length >= MAX_FOLDER_DEPTH) {

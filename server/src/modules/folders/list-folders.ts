@@ -7,7 +7,7 @@ import { prepared } from '../../db/prepared';
 import { inboxCount } from '../files/inbox-count';
 import type { Actor } from '../sessions/actor';
 import { readFileCount } from './file-counts';
-import { isLive, readTree, readTreeVersion, type StoredFolder } from './folder-tree';
+import { isLive, readLineage, readTree, readTreeVersion, type StoredFolder } from './folder-tree';
 
 const toFolder = (folder: StoredFolder, fileCount: number, canWrite: boolean): Folder => ({
   id: folder.id,
@@ -20,11 +20,11 @@ const toFolder = (folder: StoredFolder, fileCount: number, canWrite: boolean): F
 });
 
 /** The files directly in a folder that the actor may read, given that they may read the folder. */
-export const visibleCount = (db: Db, actor: Actor, id: string): Promise<number> =>
+const visibleCount = (db: Db, actor: Actor, id: string): Promise<number> =>
   id === INBOX_ID ? inboxCount(db, actor) : readFileCount(db, id);
 
 export async function describeFolder(db: Db, actor: Actor, id: string): Promise<Folder> {
-  const tree = await readTree(db);
+  const tree = await readLineage(db, id);
   const canWrite = tree.rightsOf(actor.role)(id) === 'write';
   return toFolder(found(tree.byId.get(id)), await visibleCount(db, actor, id), canWrite);
 }
