@@ -1,5 +1,9 @@
 import { useT } from '@i18n';
-import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
 import { useEscape } from '@platform/useEscape';
 import { themedStyles, u, useWide } from '@theme';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -30,9 +34,12 @@ export function DrawerLayout({ state, dispatch, children }: DrawerLayoutProps) {
   useEscape(covering, close);
 
   function go({ name, params }: Destination): void {
-    const home = state.routes.slice(0, 1).map(route => ({ key: route.key, name: route.name }));
+    const home = state.routes.slice(0, 1);
+    const routes = name === home[0]?.name ? home : [...home, { key: '', name, params }];
     close();
-    dispatch(CommonActions.reset({ routes: name === home[0]?.name ? home : [...home, { name, params }] }));
+    // The stack keeps its own key, or a browser would overwrite its history entry. An empty
+    // route key is filled in.
+    dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
   }
 
   return (
@@ -44,7 +51,9 @@ export function DrawerLayout({ state, dispatch, children }: DrawerLayoutProps) {
       onTransitionStart={() => setInSight(true)}
       onTransitionEnd={closing => setInSight(!closing)}
       drawerType={wide ? 'permanent' : 'front'}
-      swipeEnabled={allRoutes[state.routes[state.index]?.name ?? '']?.kind === 'top' && state.index <= 1}
+      swipeEnabled={
+        allRoutes[state.routes[state.index]?.name ?? '']?.kind === 'top' && state.index <= 1
+      }
       overlayAccessibilityLabel={t('menu.close')}
       overlayStyle={styles.scrim}
       drawerStyle={styles.drawer}
@@ -56,7 +65,9 @@ export function DrawerLayout({ state, dispatch, children }: DrawerLayoutProps) {
         )
       }
     >
-      <View {...Platform.select({ web: { inert: covering } })} style={styles.fill}><OpenMenuContext value={wide ? 'fixed' : open}>{children}</OpenMenuContext></View>
+      <View {...Platform.select({ web: { inert: covering } })} style={styles.fill}>
+        <OpenMenuContext value={wide ? 'fixed' : open}>{children}</OpenMenuContext>
+      </View>
     </Drawer>
   );
 }
@@ -64,5 +75,10 @@ export function DrawerLayout({ state, dispatch, children }: DrawerLayoutProps) {
 const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  drawer: { width: u(250), borderRightWidth: 1, borderRightColor: colors.line, backgroundColor: colors.page },
+  drawer: {
+    width: u(250),
+    borderRightWidth: 1,
+    borderRightColor: colors.line,
+    backgroundColor: colors.page,
+  },
 }));

@@ -3,7 +3,7 @@ import { useOffline } from '@hooks/useOffline';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RouteSpec } from './route';
+import { allRoutes } from './routeTable';
 
 /** Opens the drawer. There is none before sign-in, and a wide window shows it all the time. */
 export const OpenMenuContext = createContext<'fixed' | (() => void) | undefined>(undefined);
@@ -11,9 +11,10 @@ export const OpenMenuContext = createContext<'fixed' | (() => void) | undefined>
 /** The menu opens its screens directly above the dashboard. */
 const MENU_DEPTH = 1;
 
-export function ScreenSetting({ kind, children }: Pick<RouteSpec, 'kind'> & { children: ReactNode }) {
+export function ScreenSetting({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
-  const { key } = useRoute();
+  const { key, name } = useRoute();
+  const kind = allRoutes[name]?.kind;
   const depth = useNavigationState(state => state.routes.findIndex(route => route.key === key));
   const menu = useContext(OpenMenuContext);
   const offline = useOffline();
@@ -23,7 +24,10 @@ export function ScreenSetting({ kind, children }: Pick<RouteSpec, 'kind'> & { ch
       return { offline, leading: menu === 'fixed' ? undefined : { kind: 'menu', onPress: menu } };
     }
     const onPress = () => navigation.goBack();
-    return { offline, leading: depth === 0 ? undefined : { kind: kind === 'form' ? 'close' : 'back', onPress } };
+    return {
+      offline,
+      leading: depth === 0 ? undefined : { kind: kind === 'form' ? 'close' : 'back', onPress },
+    };
   }, [menu, kind, depth, offline, navigation]);
 
   return (

@@ -7,7 +7,14 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { schemes, useColors } from '@theme';
-import { useEffect, useMemo, useState, type ComponentType } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { DrawerLayout } from './DrawerLayout';
 import { destinationOf, linkingFor, stackUpTo } from './links';
 import { routesFor, type Audience } from './routeTable';
@@ -25,6 +32,20 @@ export interface ScreenStackProps {
 }
 
 const Stack = createNativeStackNavigator<ParamListBase>();
+
+const withDrawer: ComponentProps<typeof Stack.Navigator>['layout'] = ({
+  state,
+  navigation,
+  children,
+}) => (
+  <DrawerLayout state={state} dispatch={navigation.dispatch}>
+    {children}
+  </DrawerLayout>
+);
+
+const withSetting = ({ children }: { children: ReactNode }) => (
+  <ScreenSetting>{children}</ScreenSetting>
+);
 
 const documentTitle = {
   formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · ECM` : 'ECM'),
@@ -73,22 +94,14 @@ export function ScreenStack({
         <DialogProvider>
           <Stack.Navigator
             screenOptions={{ headerShown: false }}
-            layout={
-              signedIn
-                ? ({ state, navigation, children }) => (
-                    <DrawerLayout state={state} dispatch={navigation.dispatch}>
-                      {children}
-                    </DrawerLayout>
-                  )
-                : undefined
-            }
+            layout={signedIn ? withDrawer : undefined}
+            screenLayout={withSetting}
           >
             {Object.entries(routes).map(([name, { screen, kind }]) => (
               <Stack.Screen
                 key={name}
                 name={name}
                 component={screen as ComponentType}
-                layout={({ children }) => <ScreenSetting kind={kind}>{children}</ScreenSetting>}
                 options={{ animation: ANIMATIONS[kind] }}
               />
             ))}

@@ -42,6 +42,7 @@ export type Colors = typeof light;
 
 const dark: Colors = {
   ...constant,
+  scrim: 'rgba(0, 0, 0, 0.7)',
   page: '#0b1523',
   card: '#121f33',
   tray: '#0e1a2b',

@@ -44,9 +44,16 @@ export function Note({ text, title, lines, tone = 'gold', icon, action }: NotePr
           </Text>
         ) : null}
         {lines?.map(line => (
-          <Text key={line} variant="meta" color={tone}>
-            {lines.length > 1 ? `• ${line}` : line}
-          </Text>
+          <Row key={line} gap="xs" style={styles.line}>
+            {lines.length > 1 && (
+              <Text aria-hidden variant="meta" color={tone} style={styles.bullet}>
+                •
+              </Text>
+            )}
+            <Text variant="meta" color={tone}>
+              {line}
+            </Text>
+          </Row>
         ))}
         {action && (
           <Row>
@@ -59,6 +66,8 @@ export function Note({ text, title, lines, tone = 'gold', icon, action }: NotePr
 }
 
 const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  bullet: { flexShrink: 0 },
   note: {
     flexDirection: 'row',
     alignItems: 'flex-start',

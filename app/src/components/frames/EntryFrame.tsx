@@ -10,6 +10,8 @@ import { Tag } from '@components/common/Tag';
 import { Text } from '@components/common/Text';
 import { LeadingButton } from './LeadingButton';
 
+const PRODUCT_NAME = 'ECM';
+
 export interface EntryFrameProps {
   tag: string;
   heading: string;
@@ -43,7 +45,7 @@ export function EntryFrame({
             <Row gap="sm" style={styles.plate}>
               <Icon name="folder-lock" size={26} color="onAccent" />
               <Text variant="hero" color="onAccent">
-                ECM
+                {PRODUCT_NAME}
               </Text>
             </Row>
             <Tag label={tag} onNavy />

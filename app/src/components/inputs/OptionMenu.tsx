@@ -119,7 +119,7 @@ export function OptionMenu({
           maxHeight={u(280)}
           backgroundColor={floats ? colors.scrim : undefined}
           style={[StyleSheet.absoluteFill, outOfReach]}
-          containerStyle={[styles.menu, floats && styles.floating]}
+          containerStyle={[styles.menu, floats && styles.floating, searchable && styles.high]}
           search={searchable}
           renderInputSearch={() => (
             <View style={styles.padded}>
@@ -130,6 +130,12 @@ export function OptionMenu({
             id: listId,
             role: many ? 'group' : 'radiogroup',
             accessibilityLabel: label,
+            ListHeaderComponent:
+              floats && !searchable ? (
+                <Text variant="caption" style={styles.title}>
+                  {label}
+                </Text>
+              ) : undefined,
             CellRendererComponent: OptionRow,
             ListEmptyComponent: (
               <Text color="quiet" style={styles.padded}>
@@ -163,11 +169,14 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
     ...shadows.raised,
   },
   floating: { width: u(270), maxHeight: u(340), borderRadius: radius.panel },
+  // Clear of the keyboard, and still while the search shortens it.
+  high: { marginTop: u(64), marginBottom: 'auto' },
+  title: { padding: space.gutter, paddingBottom: space.sm },
   padded: { padding: space.gap },
   option: {
     flexDirection: 'row',
