@@ -8,7 +8,7 @@ import {
 } from '@ecm/core/files';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useFileListInfiniteQuery } from '@store/api/files.api';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useFolderTree } from './useFolderTree';
 
 export interface Browsing {
@@ -54,13 +54,31 @@ export function useFolderEntries({ folderId, sort, ...browsing }: Browsing) {
     return [...folders, ...files.values()];
   }, [folders, pages]);
 
+  // A total that the tree does not show means that someone else has been at work.
+  const total = pages?.at(-1)?.total;
+  const renewTree = useEffectEvent(() => {
+    if (
+      folderId &&
+      !search &&
+      !folderQuery.isFetching &&
+      total !== tree.byId.get(folderId)?.fileCount
+    ) {
+      void folderQuery.refetch();
+    }
+  });
+  useEffect(() => {
+    if (total !== undefined) {
+      renewTree();
+    }
+  }, [total]);
+
   const refetch = () => Promise.all([folderQuery.refetch(), fileQuery.refetch()]);
   return {
     query: listing ? { ...fileQuery, data: pages, refetch } : folderQuery,
     entries,
     everywhere,
     folderCount: folders.length,
-    fileCount: pages?.at(-1)?.total ?? 0,
+    fileCount: total ?? 0,
     isLoadingMore: fileQuery.isFetchingNextPage,
     moreFailure: fileQuery.isFetchNextPageError ? fileQuery.error : undefined,
     loadMore(): void {

@@ -17,8 +17,8 @@ const shapeOf = weakMapMemoize((folders: Folder[] | undefined, inboxName: string
   return { tree, pathText };
 });
 
-/** Every readable folder, with the Inbox named in the user's language. */
-export function useFolderTree() {
-  const query = useFoldersQuery();
+/** Every readable folder, with the Inbox named in the user's language. `isFresh` reloads them. */
+export function useFolderTree({ isFresh = false } = {}) {
+  const query = useFoldersQuery(undefined, { refetchOnMountOrArgChange: isFresh });
   return { query, ...shapeOf(query.data, useT()('files.inbox')) };
 }

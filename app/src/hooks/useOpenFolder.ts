@@ -9,7 +9,7 @@ const TOP = 'all';
 
 /** The folder that the address names, else the one that was open last, else the Inbox. */
 export function useOpenFolder({ route, navigation }: ScreenProps<'Files'>) {
-  const { tree, query } = useFolderTree();
+  const { tree, query } = useFolderTree({ isFresh: true });
   const { isRestored, lastFolderId, openIds, change } = useFileView();
   const isLoaded = query.data !== undefined;
   const isGone = isLoaded && lastFolderId !== null && !tree.byId.has(lastFolderId);
@@ -19,7 +19,7 @@ export function useOpenFolder({ route, navigation }: ScreenProps<'Files'>) {
   const withPathOpen = (id: string | null, isItselfOpen: boolean): string[] => {
     const path = pathTo(tree, id).slice(0, isItselfOpen ? undefined : -1);
     const ids = new Set([...openIds, ...path.map(folder => folder.id)]);
-    return [...ids].filter(each => tree.children.has(each));
+    return [...ids].filter(each => tree.byId.has(each));
   };
 
   // A folder that a link leads to is shown in the tree as well.

@@ -136,3 +136,12 @@ test('deleting the open folder asks with counts, leaves it, and can be undone', 
   await pressButton(user, 'Undo');
   expect(await (await folderTree()).findByText('Accounts')).toBeOnTheScreen();
 });
+
+test("the tree's count catches up with a colleague's upload when the folder is opened", async () => {
+  const { server, admin, notices } = await startOffice();
+  const { user } = await renderApp({ server, path: 'files' });
+  await screen.findByText('This folder is empty');
+  await uploaded(admin, notices, 'Holidays.txt');
+  await pressButton(user, 'Notices, 1 file');
+  expect(await screen.findByRole('button', { name: 'Notices, 2 files' })).toBeOnTheScreen();
+});

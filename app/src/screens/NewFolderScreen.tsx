@@ -1,4 +1,4 @@
-import { FormFrame, FormText, Section, useField } from '@components';
+import { FormFrame, FormText, Section, useField, useToast } from '@components';
 import { folderNameSchema, startingLists, type RoleLists } from '@ecm/core/files';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useT } from '@i18n';
@@ -13,6 +13,7 @@ const formSchema = z.object({ name: folderNameSchema, lists: z.custom<RoleLists>
 
 function NewFolderForm({ path, pathText, roles, me }: Facts) {
   const t = useT();
+  const toast = useToast();
   const navigation = useNavigation();
   const [create] = useCreateFolderMutation();
   const parentId = path.at(-1)?.id;
@@ -20,6 +21,7 @@ function NewFolderForm({ path, pathText, roles, me }: Facts) {
   const initial = { name: '', lists: parentId ? INHERITED : (startingLists(me.role) as RoleLists) };
   const form = useSchemaForm(formSchema, initial, async ({ name, lists }) => {
     await create({ name, parentId, ...(isAdmin && lists) }).unwrap();
+    toast.show(t('files.created', { name }));
     navigation.goBack();
   });
   const { value, onChange } = useField(form, 'lists');

@@ -9,7 +9,12 @@ export const fileActionStrings = {
     'Nueva carpeta en {{name}}',
   ],
   folder: ['Folder', 'Ordner', 'Dossier', 'Carpeta'],
-  place: ['Place', 'Ort', 'Emplacement', 'Ubicación'],
+  created: [
+    'Created “{{name}}”',
+    '„{{name}}“ angelegt',
+    '« {{name}} » créé',
+    'Se ha creado «{{name}}»',
+  ],
   showInFolder: [
     'Show in its folder',
     'Im Ordner anzeigen',

@@ -5,12 +5,14 @@ import { listen, rootReducer, type AppThunk } from '@store/root';
 import { selectScope } from '@store/session.selectors';
 import { scopeChanged } from './session.slice';
 
+export type FileOrder = Exclude<FileSort, '-mimeType'>;
+
 /** How a user left the Files screen. */
 export interface FileView {
   /** `null` is the top level. */
   lastFolderId: string | null;
   openIds: string[];
-  sort: FileSort;
+  sort: FileOrder;
   isGrid: boolean;
   isTreeShown: boolean;
 }

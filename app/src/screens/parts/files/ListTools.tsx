@@ -1,9 +1,9 @@
 import { Column, IconButton, Row, Text, useDialogs } from '@components';
 import { countsText } from '@components/files/countsText';
-import type { FileSort } from '@ecm/core/files';
 import { useFileView } from '@hooks/useFileView';
 import type { FolderEntries } from '@hooks/useFolderEntries';
 import { useT } from '@i18n';
+import type { FileOrder } from '@store/slices/file-view.slice';
 import { space } from '@theme';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ export interface ListToolsProps {
   onSelect: () => void;
 }
 
-const ORDERS: FileSort[] = [
+const ORDERS: FileOrder[] = [
   'name',
   '-name',
   '-uploadedAt',
