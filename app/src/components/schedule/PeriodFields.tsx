@@ -42,6 +42,6 @@ export function PeriodFields({ start, end, startTime, endTime }: PeriodFieldsPro
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  day: { flexGrow: 3, flexBasis: u(135) },
-  time: { flexGrow: 2, flexBasis: u(105) },
+  day: { flexGrow: 1, flexBasis: u(130) },
+  time: { flexGrow: 1, flexBasis: u(114) },
 });
