@@ -6,7 +6,12 @@ import type { RunningServer } from './server';
  * Call before `page.goto`: the browser starts with a profile for `server`, signed in as `user`.
  * Each call adds a profile and makes it the active one. It is stored once, so a sign-out lasts.
  */
-export async function signIn(page: Page, server: RunningServer, user = server.admin, label = 'Office') {
+export async function signIn(
+  page: Page,
+  server: RunningServer,
+  user = server.admin,
+  label = 'Office',
+) {
   const [me, store] = await Promise.all([ok(user.get('/me')), ok(user.get('/store'))]);
   const health = { serverId: store.id, name: store.name, version: '0.1.0' };
   const profile = {
@@ -16,7 +21,13 @@ export async function signIn(page: Page, server: RunningServer, user = server.ad
     serverId: store.id,
     isActive: true,
     lastCheckedAt: new Date().toISOString(),
-    lastVerdict: { result: 'reachable', reason: null, baseUrl: server.url, health, roundTripMs: 12 },
+    lastVerdict: {
+      result: 'reachable',
+      reason: null,
+      baseUrl: server.url,
+      health,
+      roundTripMs: 12,
+    },
     me,
     userIds: [me.id],
   };

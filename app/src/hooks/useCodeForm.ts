@@ -1,7 +1,7 @@
 import type { Session } from '@ecm/core/accounts';
 import { readAddress } from '@ecm/core/connect';
 import type { CodeParams } from '@navigation/routes/connect.routes';
-import { ownAddress } from '@platform/own-address';
+import { forgetLinkCode, ownAddress } from '@platform/own-address';
 import { useNavigation } from '@react-navigation/native';
 import { useAppDispatch } from '@store/hooks';
 import { joinServer } from '@store/profiles.thunks';
@@ -26,12 +26,10 @@ interface CodeFormOptions<Values, Output> {
 }
 
 /** A form that trades a one-time code for a session, and saves the server's profile on the way. */
-export function useCodeForm<Values extends object, Output extends CodeValues & { storeName?: string }>({
-  schema,
-  link,
-  initial,
-  redeem,
-}: CodeFormOptions<Values, Output>) {
+export function useCodeForm<
+  Values extends object,
+  Output extends CodeValues & { storeName?: string },
+>({ schema, link, initial, redeem }: CodeFormOptions<Values, Output>) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const whileShown = useWhileShown();
@@ -41,14 +39,19 @@ export function useCodeForm<Values extends object, Output extends CodeValues & {
   // A code works once, so a second try goes on with the session that the first one got.
   const redeemed = useRef(new Map<string, Session>()).current;
 
-  const form = useSchemaForm(schema, { ...initial, address, code: link?.code ?? '' }, async (values): Promise<void> => {
-    const verdict = await test.pass(values.address);
-    const key = `${verdict.baseUrl} ${values.code}`;
-    const session = redeemed.get(key) ?? (await redeem(verdict.baseUrl, values));
-    redeemed.set(key, session);
-    await dispatch(joinServer(verdict, session, values.storeName));
-    whileShown(() => navigation.goBack());
-  });
+  const form = useSchemaForm(
+    schema,
+    { ...initial, address, code: link?.code ?? '' },
+    async (values): Promise<void> => {
+      const verdict = await test.pass(values.address);
+      const key = `${verdict.baseUrl} ${values.code}`;
+      const session = redeemed.get(key) ?? (await redeem(verdict.baseUrl, values));
+      redeemed.set(key, session);
+      forgetLinkCode();
+      await dispatch(joinServer(verdict, session, values.storeName));
+      whileShown(() => navigation.goBack());
+    },
+  );
   const control = form.control as unknown as Control<CodeValues>;
   const test = useAddressTest(useWatch({ control, name: 'address' }));
   const isLinked = Boolean(link?.code && readAddress(linked ?? '').baseUrl);

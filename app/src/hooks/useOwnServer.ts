@@ -18,5 +18,7 @@ export function useOwnServer() {
     navigation.navigate('SignIn');
   }
 
-  return address ? { address, busy: test.running, accept: () => accept(address).catch(toast.fail) } : undefined;
+  return address
+    ? { address, busy: test.running, accept: () => accept(address).catch(toast.fail) }
+    : undefined;
 }

@@ -47,7 +47,12 @@ export function useProfileActions(profile: ServerProfile, isSignedInThere: boole
           title: t('servers.pickAnother'),
           message: t('servers.pickAnotherHint', { label: profile.label }),
           icon: 'swap-horizontal',
-          options: others.map(({ id, label, baseUrl }) => ({ value: id, label, hint: baseUrl, icon: 'server' })),
+          options: others.map(({ id, label, baseUrl }) => ({
+            value: id,
+            label,
+            hint: baseUrl,
+            icon: 'server',
+          })),
         })
       : undefined;
     if (successorId || !needsSuccessor) {
@@ -55,5 +60,9 @@ export function useProfileActions(profile: ServerProfile, isSignedInThere: boole
     }
   }
 
-  return { choose, remove, edit: () => navigation.navigate('ServerForm', { profileId: profile.id }) };
+  return {
+    choose,
+    remove,
+    edit: () => navigation.navigate('ServerForm', { profileId: profile.id }),
+  };
 }

@@ -88,7 +88,9 @@ export function useServerForm({ navigation, route: { params } }: ScreenProps<'Se
     test,
     profile,
     baseUrl,
-    twin: isNewAddress ? findTwin(others, { baseUrl, serverId: passed?.health.serverId }) : undefined,
+    twin: isNewAddress
+      ? findTwin(others, { baseUrl, serverId: passed?.health.serverId })
+      : undefined,
     isOtherServer: isOther(passed),
     needsNewSignIn: isNewAddress && profile?.me !== undefined,
     async runTest(): Promise<void> {

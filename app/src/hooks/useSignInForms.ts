@@ -15,7 +15,9 @@ import { useSchemaForm } from './useSchemaForm';
 export function useSignInForm(profile: ServerProfile) {
   const dispatch = useAppDispatch();
   const initial = { email: profile.me?.email ?? '', password: '' };
-  return useSchemaForm(credentialsSchema, initial, credentials => dispatch(signIn(profile, credentials)));
+  return useSchemaForm(credentialsSchema, initial, credentials =>
+    dispatch(signIn(profile, credentials)),
+  );
 }
 
 export const useInvitationForm = (link: CodeParams) =>
@@ -23,7 +25,8 @@ export const useInvitationForm = (link: CodeParams) =>
     schema: invitationFormSchema,
     link,
     initial: { password: '' },
-    redeem: (baseUrl, { code, password }) => sessionsService.acceptInvitation(baseUrl, { code, password }),
+    redeem: (baseUrl, { code, password }) =>
+      sessionsService.acceptInvitation(baseUrl, { code, password }),
   });
 
 function deviceRegion(): { timeZone: string; currency: string } {
@@ -39,6 +42,7 @@ export function useSetupForm(link: CodeParams) {
     schema: setupFormSchema,
     link,
     initial: { storeName: '', displayName: '', email: '', password: '', ...region },
-    redeem: (baseUrl, { address: _, ...setup }) => sessionsService.setUp(baseUrl, { ...setup, language }),
+    redeem: (baseUrl, { address: _, ...setup }) =>
+      sessionsService.setUp(baseUrl, { ...setup, language }),
   });
 }

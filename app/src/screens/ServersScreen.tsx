@@ -16,7 +16,13 @@ export function ServersScreen({ navigation }: ScreenProps<'Servers'>) {
     <ListFrame
       title={t('servers.title')}
       subtitle={t('servers.subtitle')}
-      actions={[{ icon: 'email-open-outline', label: t('signIn.haveInvitation'), onPress: () => navigation.navigate('Invitation') }]}
+      actions={[
+        {
+          icon: 'email-open-outline',
+          label: t('signIn.haveInvitation'),
+          onPress: () => navigation.navigate('Invitation'),
+        },
+      ]}
       items={profiles}
       keyOf={profile => profile.id}
       renderItem={profile => <SavedServer profile={profile} />}

@@ -10,7 +10,10 @@ import { CodeFrame } from './parts/connect/CodeFrame';
 export function SetupScreen({ route }: ScreenProps<'Setup'>) {
   const t = useT();
   const { form, server } = useSetupForm(route.params);
-  const zones = useMemo(() => moment.tz.names().map(value => ({ value, label: value.replace(/_/g, ' ') })), []);
+  const zones = useMemo(
+    () => moment.tz.names().map(value => ({ value, label: value.replace(/_/g, ' ') })),
+    [],
+  );
   return (
     <CodeFrame
       kind="setup"
@@ -25,9 +28,22 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>) {
       <FormText form={form} name="storeName" kind="name" label={t('setup.storeName')} />
       <FormText form={form} name="displayName" kind="name" label={t('setup.yourName')} />
       <FormText form={form} name="email" kind="email" label={t('signIn.email')} />
-      <FormText form={form} name="password" kind="newPassword" label={t('signIn.password')} hint={t('password.hint', { min: MIN_PASSWORD_LENGTH })} />
+      <FormText
+        form={form}
+        name="password"
+        kind="newPassword"
+        label={t('signIn.password')}
+        hint={t('password.hint', { min: MIN_PASSWORD_LENGTH })}
+      />
       <FormSelect form={form} name="timeZone" label={t('setup.timeZone')} options={zones} />
-      <FormText form={form} name="currency" kind="code" label={t('setup.currency')} hint={t('setup.currencyHint')} onSubmit={form.submit} />
+      <FormText
+        form={form}
+        name="currency"
+        kind="code"
+        label={t('setup.currency')}
+        hint={t('setup.currencyHint')}
+        onSubmit={form.submit}
+      />
     </CodeFrame>
   );
 }

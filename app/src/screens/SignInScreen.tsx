@@ -1,4 +1,4 @@
-import { Button, EntryFrame, FormText, Note, Text } from '@components';
+import { Button, Column, EntryFrame, FormText, Note, Text } from '@components';
 import { useSession } from '@hooks/useSession';
 import { useSignInForm } from '@hooks/useSignInForms';
 import { errorText, useT } from '@i18n';
@@ -33,19 +33,37 @@ function SignInForm({ profile, hasExpired }: SignInFormProps) {
       }}
     >
       {hasExpired && !reason && <Note icon="timer-lock-outline" text={t('signIn.expired')} />}
-      <FormText form={form} name="email" kind="email" label={t('signIn.email')} onSubmit={() => form.setFocus('password')} />
-      <FormText form={form} name="password" kind="password" label={t('signIn.password')} onSubmit={form.submit} />
+      <FormText
+        form={form}
+        name="email"
+        kind="email"
+        label={t('signIn.email')}
+        onSubmit={() => form.setFocus('password')}
+      />
+      <FormText
+        form={form}
+        name="password"
+        kind="password"
+        label={t('signIn.password')}
+        onSubmit={form.submit}
+      />
       {reason && <ProfileVerdict profile={profile} />}
       {form.failure && !isExplained ? <Note tone="danger" text={form.failure} /> : null}
       <Button variant="gold" label={t('signIn.action')} busy={form.busy} onPress={form.submit} />
-      {needsHelp ? (
-        <Text variant="meta" center>
-          {t('signIn.forgotHint')}
-        </Text>
-      ) : (
-        <Button variant="plain" label={t('signIn.forgot')} onPress={() => setNeedsHelp(true)} />
-      )}
-      <Button variant="plain" label={t('signIn.haveInvitation')} onPress={() => navigation.navigate('Invitation')} />
+      <Column gap="none">
+        {needsHelp ? (
+          <Text variant="meta" center>
+            {t('signIn.forgotHint')}
+          </Text>
+        ) : (
+          <Button variant="plain" label={t('signIn.forgot')} onPress={() => setNeedsHelp(true)} />
+        )}
+        <Button
+          variant="plain"
+          label={t('signIn.haveInvitation')}
+          onPress={() => navigation.navigate('Invitation')}
+        />
+      </Column>
     </EntryFrame>
   );
 }
@@ -58,5 +76,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     }
   }, [profile, navigation]);
   // The key drops a typed password when the server changes.
-  return profile && <SignInForm key={`${profile.id} ${profile.baseUrl}`} profile={profile} hasExpired={status === 'expired'} />;
+  return (
+    profile && (
+      <SignInForm
+        key={`${profile.id} ${profile.baseUrl}`}
+        profile={profile}
+        hasExpired={status === 'expired'}
+      />
+    )
+  );
 }

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@ecm/core/common';
 import { forServer, type Reason, type Verdict } from '@ecm/core/connect';
 import { apiError, type ApiError } from './api-error';
 import { healthService } from './health.service';
@@ -20,8 +21,11 @@ export interface SessionOwner {
   onFailure(connection: Connection, error: ApiError): void;
 }
 
+/** Away from the office, its private address often stays silent. The cache must not wait for that. */
+const PATIENCE_MS = 3 * SECOND_MS;
+
 let owner: SessionOwner | undefined;
-let confirmation: { token: string; verdict: Promise<Verdict> } | undefined;
+let confirmation: { token: string; verdict: Promise<Verdict>; overdue: Promise<void> } | undefined;
 
 /** The next call checks again who answers at the address, as is due when the network may differ. */
 export function doubtServer(): void {
@@ -48,6 +52,19 @@ async function confirm(connection: Connection): Promise<Verdict> {
   return verdict;
 }
 
+/** Counts as offline while the verdict is late. A verdict in time leaves the result pending. */
+const watchFor = (verdict: Promise<Verdict>, connection: Connection): Promise<void> =>
+  new Promise(resolve => {
+    const timer = setTimeout(() => {
+      owner?.onFailure(connection, apiError('offline'));
+      resolve();
+    }, PATIENCE_MS);
+    void verdict.finally(() => clearTimeout(timer));
+  });
+
+/** Resolves if the server keeps the check that is under way waiting. */
+export const whenOverdue = (): Promise<void> | undefined => confirmation?.overdue;
+
 export const errorOfReason = (reason: Reason): ApiError =>
   apiError(LASTING.includes(reason) ? reason : 'offline');
 
@@ -65,7 +82,8 @@ export async function authorise(): Promise<Connection> {
     throw apiError('unauthorized');
   }
   if (confirmation?.token !== connection.token) {
-    confirmation = { token: connection.token, verdict: confirm(connection) };
+    const verdict = confirm(connection);
+    confirmation = { token: connection.token, verdict, overdue: watchFor(verdict, connection) };
   }
   const { reason } = await confirmation.verdict;
   requireCurrent(connection);

@@ -22,7 +22,9 @@ const SESSION_PREFIX = 'ecm.session.';
 
 async function readSession({ id, me }: ServerProfile): Promise<Session | undefined> {
   try {
-    const session = sessionSchema.parse(JSON.parse((await keychain.read(SESSION_PREFIX + id)) ?? ''));
+    const session = sessionSchema.parse(
+      JSON.parse((await keychain.read(SESSION_PREFIX + id)) ?? ''),
+    );
     return session.userId === me?.id ? session : undefined;
   } catch {
     // An entry that is missing or cannot be decrypted means signed out.
@@ -43,7 +45,9 @@ export const profilesService = {
       await removeStraySessions().catch(() => undefined);
     }
     const profiles: ServerProfile[] = JSON.parse(saved ?? '[]');
-    const found = await Promise.all(profiles.map(async profile => [profile.id, await readSession(profile)]));
+    const found = await Promise.all(
+      profiles.map(async profile => [profile.id, await readSession(profile)]),
+    );
     return { profiles, sessions: Object.fromEntries(found.filter(([, session]) => session)) };
   },
   save: (profiles: ServerProfile[]) =>

@@ -25,7 +25,9 @@ export async function countUnsent(scopes: string[]): Promise<number> {
 
 /** One keeper's failure does not stop the others. */
 export async function wipeUserData(scopes: string[]): Promise<void> {
-  await Promise.allSettled(scopes.flatMap(scope => keepers.map(async keeper => keeper.wipe(scope))));
+  await Promise.allSettled(
+    scopes.flatMap(scope => keepers.map(async keeper => keeper.wipe(scope))),
+  );
 }
 
 export const scopesOf = ({ id, userIds }: { id: string; userIds: string[] }): string[] =>

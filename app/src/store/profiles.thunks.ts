@@ -1,5 +1,11 @@
 import type { Credentials, Session } from '@ecm/core/accounts';
-import { forServer, MAX_LABEL_LENGTH, MAX_PROFILES, type Reachable, type Verdict } from '@ecm/core/connect';
+import {
+  forServer,
+  MAX_LABEL_LENGTH,
+  MAX_PROFILES,
+  type Reachable,
+  type Verdict,
+} from '@ecm/core/connect';
 import { nanoid } from '@reduxjs/toolkit';
 import { apiError } from '@services/api-error';
 import { healthService } from '@services/health.service';
@@ -23,7 +29,9 @@ const commit =
   };
 
 const amend = (id: string, fields: Partial<ServerProfile>): AppThunk<Promise<void>> =>
-  commit(profiles => profiles.map(profile => (profile.id === id ? { ...profile, ...fields } : profile)));
+  commit(profiles =>
+    profiles.map(profile => (profile.id === id ? { ...profile, ...fields } : profile)),
+  );
 
 const fieldsOf = (verdict: Reachable) => ({
   baseUrl: verdict.baseUrl,
@@ -51,7 +59,8 @@ export const addProfile =
     return profile;
   };
 
-export const renameProfile = (id: string, label: string): AppThunk<Promise<void>> => amend(id, { label });
+export const renameProfile = (id: string, label: string): AppThunk<Promise<void>> =>
+  amend(id, { label });
 
 /** A new address needs a new sign-in. A new server also ends all that was kept of the old one. */
 export const moveProfile =
@@ -97,7 +106,9 @@ export const signIn =
     if (reason) {
       throw apiError(reason);
     }
-    await dispatch(adoptSession(profile, await sessionsService.signIn(profile.baseUrl, credentials)));
+    await dispatch(
+      adoptSession(profile, await sessionsService.signIn(profile.baseUrl, credentials)),
+    );
   };
 
 /** Signs in with the session that a code gave. Someone else's profile at that server is left alone. */
@@ -105,7 +116,9 @@ export const joinServer =
   (verdict: Reachable, session: Session, label?: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const saved = getState().profiles.find(
-      profile => !forServer(verdict, profile).reason && (profile.me?.id ?? session.userId) === session.userId,
+      profile =>
+        !forServer(verdict, profile).reason &&
+        (profile.me?.id ?? session.userId) === session.userId,
     );
     await dispatch(adoptSession(saved ?? (await dispatch(addProfile(verdict, label))), session));
   };

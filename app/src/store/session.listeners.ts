@@ -15,16 +15,15 @@ const canLoad = (state: RootState): boolean =>
 
 // Marks and results are stored as they change. Saving a form waits for its own write.
 listen({
-  predicate: (action, state, before) => !restored.match(action) && state.profiles !== before.profiles,
+  predicate: (action, state, before) =>
+    !restored.match(action) && state.profiles !== before.profiles,
   effect: (_, { getState }) => profilesService.save(getState().profiles),
 });
 
 // Back online, or signed in again: whatever is on screen loads anew.
 listen({
   predicate: (_, state, before) =>
-    canLoad(state) &&
-    !canLoad(before) &&
-    selectScope(state) === selectScope(before),
+    canLoad(state) && !canLoad(before) && selectScope(state) === selectScope(before),
   effect: (_, { dispatch }) => {
     dispatch(api.internalActions.onOnline());
   },

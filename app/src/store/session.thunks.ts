@@ -23,7 +23,9 @@ export const followOtherTab = (): AppThunk<Promise<void>> => async (dispatch, ge
   const ended = Object.keys(getState().session.byProfile).map(id => [id, 'expired']);
   dispatch(
     restored({
-      profiles: profiles.map(profile => (keepsActive ? { ...profile, isActive: profile.id === activeId } : profile)),
+      profiles: profiles.map(profile =>
+        keepsActive ? { ...profile, isActive: profile.id === activeId } : profile,
+      ),
       sessions: { ...Object.fromEntries(ended), ...sessions },
     }),
   );

@@ -13,14 +13,24 @@ export async function saveProfile(server: Fake, user?: Client, label = 'Office')
     serverId: health.serverId,
     isActive: true,
     lastCheckedAt: new Date().toISOString(),
-    lastVerdict: { result: 'reachable', reason: null, health, roundTripMs: 12, baseUrl: server.baseUrl },
+    lastVerdict: {
+      result: 'reachable',
+      reason: null,
+      health,
+      roundTripMs: 12,
+      baseUrl: server.baseUrl,
+    },
     me: user && (await ok(user.get('/me'))),
     userIds: user ? [user.userId] : [],
   };
   await profilesService.save([...profiles.map(other => ({ ...other, isActive: false })), profile]);
   if (user) {
     const { token, userId } = user;
-    await profilesService.saveSession(profile.id, { token, userId, expiresAt: '2100-01-01T00:00:00Z' });
+    await profilesService.saveSession(profile.id, {
+      token,
+      userId,
+      expiresAt: '2100-01-01T00:00:00Z',
+    });
   }
   return profile;
 }

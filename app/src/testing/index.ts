@@ -3,3 +3,4 @@ export * from './device';
 export * from './fake';
 export * from './network';
 export * from './render-app';
+export * from './steps';

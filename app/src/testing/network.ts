@@ -26,7 +26,9 @@ async function deliver(request: Request, redirect: string): Promise<Response> {
   const line = `${request.method} ${request.url}`;
   network.requests.push({ line, token: request.headers.get('authorization') });
   const isHealth = url.pathname.endsWith('/api/health');
-  const active = faults.find(({ kind, only }) => only?.test(line) ?? (kind === 'offline' || !isHealth));
+  const active = faults.find(
+    ({ kind, only }) => only?.test(line) ?? (kind === 'offline' || !isHealth),
+  );
   const handler = hosts.get(url.origin);
   if (active || !handler) {
     return play(active?.kind ?? 'offline', url);

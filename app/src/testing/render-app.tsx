@@ -33,7 +33,8 @@ interface Start {
 /** The whole app, signed in. */
 export async function renderApp({ server: given, as = 'administrator', path }: Start = {}) {
   const server = given ?? (await startFake());
-  const roleUser = (role: string) => (role === 'administrator' ? server.admin : server.addUser(role));
+  const roleUser = (role: string) =>
+    role === 'administrator' ? server.admin : server.addUser(role);
   const me = typeof as === 'string' ? await roleUser(as) : as;
   const profile = await saveProfile(server, me);
   return { server, me, profile, user: await launchApp(path) };

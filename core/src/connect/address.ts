@@ -4,26 +4,35 @@ import { tidyLine } from '../common';
 
 export const MAX_ADDRESS_LENGTH = 2000;
 
-export type AddressFault = 'required' | 'https_required' | 'invalid_address' | 'address_with_password';
+export type AddressFault =
+  'required' | 'https_required' | 'invalid_address' | 'address_with_password';
 export type Address =
-  | { baseUrl: string; fault?: undefined }
-  | { baseUrl?: undefined; fault: AddressFault };
+  { baseUrl: string; fault?: undefined } | { baseUrl?: undefined; fault: AddressFault };
 
 /** What follows the base in a link to the API, to the CA or to the web client's first pages. */
-const BELOW_BASE =
-  /\/(api\/(health|v\d+(\/.*)?)|ca\.crt|index\.html|setup|invite|connect)$/;
+const BELOW_BASE = /\/(api\/(health|v\d+(\/.*)?)|ca\.crt|index\.html|setup|invite|connect)$/;
 
-const HOST = /^(\[[0-9a-f:]+\]|[a-z0-9_]([a-z0-9_-]*[a-z0-9_])?(\.[a-z0-9_]([a-z0-9_-]*[a-z0-9_])?)*)$/;
+const HOST =
+  /^(\[[0-9a-f:]+\]|[a-z0-9_]([a-z0-9_-]*[a-z0-9_])?(\.[a-z0-9_]([a-z0-9_-]*[a-z0-9_])?)*)$/;
 
 /** Undoes what keyboards, mail programs and sentences add to an address. */
 const unwrap = (typed: string): string =>
   tidyLine(typed)
     .replace(/^[<("'“„«‘ ]+|[>)"'”“»’.,; ]+$/g, '')
     .replace(/\\/g, '/')
-    .replace(/ ?([.:/]) ?/g, '$1');
+    .replace(/ ?([.:/]) ?/g, '$1')
+    .replace(/^(https:\/\/)+(?=https?:\/)/i, '');
 
 const bracketIpv6 = (rest: string): string =>
   rest.replace(/^[0-9a-f]*(:[0-9a-f]*){2,7}(?=\/|$)/i, '[$&]');
+
+function basePathOf(path: string): string {
+  const shorter = path
+    .replace(/\/+/g, '/')
+    .replace(/[/)'.,;]+$/, '')
+    .replace(BELOW_BASE, '');
+  return shorter === path ? path : basePathOf(shorter);
+}
 
 /** Turns an address as typed or pasted into the one base address that every spelling of it shares. */
 export function readAddress(typed: string): Address {
@@ -35,7 +44,9 @@ export function readAddress(typed: string): Address {
     return { fault: 'required' };
   }
   const [prefix = '', scheme = 'https'] =
-    /^(https?)(?::\/*|\/\/)(?!\d+(?:\/|$))/i.exec(text) ?? /^([a-z][a-z0-9+.-]*):\/\//i.exec(text) ?? [];
+    /^(https?)(?::\/*|\/\/)(?!\d+(?:\/|$))/i.exec(text) ??
+    /^([a-z][a-z0-9+.-]*):\/\//i.exec(text) ??
+    [];
   if (scheme.toLowerCase() !== 'https') {
     return { fault: 'https_required' };
   }
@@ -53,8 +64,7 @@ export function readAddress(typed: string): Address {
   if (!HOST.test(host) || isShortIpv4 || url.port === '0') {
     return { fault: 'invalid_address' };
   }
-  const path = url.pathname.replace(/\/+/g, '/').replace(/\/$/, '').replace(BELOW_BASE, '');
-  return { baseUrl: `https://${host}${url.port && `:${url.port}`}${path}` };
+  return { baseUrl: `https://${host}${url.port && `:${url.port}`}${basePathOf(url.pathname)}` };
 }
 
 export const addressSchema = z.string().transform((typed, context) => {

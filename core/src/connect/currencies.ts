@@ -12,8 +12,9 @@ const NATIONAL = (
 ).split(' ');
 
 const currencyIn = (country: string): string | undefined =>
-  Object.entries(COUNTRIES_BY_CURRENCY).find(([, countries]) => countries.split(' ').includes(country))?.[0] ??
-  NATIONAL.find(code => code.slice(0, 2) === country);
+  Object.entries(COUNTRIES_BY_CURRENCY).find(([, countries]) =>
+    countries.split(' ').includes(country),
+  )?.[0] ?? NATIONAL.find(code => code.slice(0, 2) === country);
 
 /**
  * What to offer at set-up, or '' if nothing is known. The time zone's countries count before the

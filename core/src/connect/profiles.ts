@@ -13,7 +13,9 @@ export const profileFormSchema = z.object({
 });
 
 export const invitationFormSchema = acceptanceSchema.extend({ address: addressSchema });
-export const setupFormSchema = setupSchema.required({ storeName: true }).extend({ address: addressSchema });
+export const setupFormSchema = setupSchema
+  .required({ storeName: true })
+  .extend({ address: addressSchema });
 
 interface KnownServer {
   baseUrl: string;
@@ -21,6 +23,9 @@ interface KnownServer {
 }
 
 /** The saved profile for the same server: at the same address, or found by its id at another. */
-export const findTwin = <P extends KnownServer>(profiles: P[], server: KnownServer): P | undefined =>
+export const findTwin = <P extends KnownServer>(
+  profiles: P[],
+  server: KnownServer,
+): P | undefined =>
   profiles.find(({ baseUrl }) => baseUrl === server.baseUrl) ??
   profiles.find(({ serverId }) => serverId === server.serverId);

@@ -7,6 +7,11 @@ import { Linking, Platform } from 'react-native';
 export function OpenInApp({ link }: { link: ServerLink }) {
   const t = useT();
   return Platform.OS === 'web' ? (
-    <Button variant="plain" icon="cellphone" label={t('servers.openInApp')} onPress={() => void Linking.openURL(appLink(link))} />
+    <Button
+      variant="plain"
+      icon="cellphone"
+      label={t('servers.openInApp')}
+      onPress={() => void Linking.openURL(appLink(link))}
+    />
   ) : null;
 }

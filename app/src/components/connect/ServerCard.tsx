@@ -30,21 +30,30 @@ export function ServerCard({ profile, isSignedIn, testing, children, ...on }: Se
       meta={profile.baseUrl}
       tag={isActive ? { label: t('servers.active'), tone: 'gold' } : undefined}
       onPress={on.onChoose}
-      trailing={<IconButton icon="dots-vertical" label={t('servers.more', { label })} onPress={on.onMore} />}
+      trailing={
+        <IconButton icon="dots-vertical" label={t('servers.more', { label })} onPress={on.onMore} />
+      }
     >
       {children}
       <Row>
         <Column grow gap="xs">
           {!children && (
             <Row>
-              <Tag {...VERDICT_LOOK[lastVerdict.result]} label={t(`verdict.${lastVerdict.result}`)} />
+              <Tag
+                {...VERDICT_LOOK[lastVerdict.result]}
+                label={t(`verdict.${lastVerdict.result}`)}
+              />
             </Row>
           )}
           <Text variant="meta">
-            {testing ? t('servers.testing') : t('servers.tested', { when: format.ago(profile.lastCheckedAt) })}
+            {testing
+              ? t('servers.testing')
+              : t('servers.tested', { when: format.ago(profile.lastCheckedAt) })}
           </Text>
           <Text variant="meta">
-            {isSignedIn && me ? t('servers.signedInAs', { name: me.displayName }) : t('servers.notSignedIn')}
+            {isSignedIn && me
+              ? t('servers.signedInAs', { name: me.displayName })
+              : t('servers.notSignedIn')}
           </Text>
         </Column>
         <Button

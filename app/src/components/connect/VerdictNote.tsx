@@ -28,7 +28,10 @@ export function VerdictNote({ verdict, onCertificate, onMove, onReview }: Verdic
   if (verdict.result === 'reachable') {
     return (
       <View aria-live="polite">
-        <Note {...look} text={`${server} · ${t('verdict.roundTrip', { ms: verdict.roundTripMs })}`} />
+        <Note
+          {...look}
+          text={`${server} · ${t('verdict.roundTrip', { ms: verdict.roundTripMs })}`}
+        />
       </View>
     );
   }
@@ -39,7 +42,9 @@ export function VerdictNote({ verdict, onCertificate, onMove, onReview }: Verdic
   const actions: Partial<Record<Reason, LabelledAction>> = {
     certificate_untrusted: steps,
     no_answer: steps,
-    redirect: movedTo ? { label: t('verdict.useNewAddress'), onPress: () => onMove(movedTo) } : undefined,
+    redirect: movedTo
+      ? { label: t('verdict.useNewAddress'), onPress: () => onMove(movedTo) }
+      : undefined,
     other_server: onReview && { label: t('verdict.review'), onPress: onReview },
   };
   const redirect = movedTo ? t('verdict.movedTo', { address: movedTo }) : t('verdict.movedNowhere');
@@ -48,7 +53,9 @@ export function VerdictNote({ verdict, onCertificate, onMove, onReview }: Verdic
     <View aria-live="polite">
       <Note
         {...look}
-        text={[errorText({ code: reason }), likely && t('verdict.likely')].filter(Boolean).join(' ')}
+        text={[errorText({ code: reason }), likely && t('verdict.likely')]
+          .filter(Boolean)
+          .join(' ')}
         lines={likely ?? (detail ? [detail] : undefined)}
         action={actions[reason]}
       />

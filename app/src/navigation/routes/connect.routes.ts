@@ -1,3 +1,4 @@
+import { freshPerLink } from '@navigation/freshPerLink';
 import type { RouteTable } from '@navigation/route';
 import { CertificateScreen } from '@screens/CertificateScreen';
 import { ChangePasswordScreen } from '@screens/ChangePasswordScreen';
@@ -23,11 +24,33 @@ export type ConnectParams = {
 
 export const connectRoutes: RouteTable<ConnectParams> = {
   Servers: { screen: ServersScreen, path: 'servers', kind: 'detail', access: 'anyone' },
-  ServerForm: { screen: ServerFormScreen, path: 'connect', kind: 'form', access: 'anyone' },
-  ConnectDevice: { screen: ConnectDeviceScreen, path: 'servers/:profileId', kind: 'detail', access: 'anyone' },
+  ServerForm: {
+    screen: freshPerLink(ServerFormScreen),
+    path: 'connect',
+    kind: 'form',
+    access: 'anyone',
+  },
+  ConnectDevice: {
+    screen: ConnectDeviceScreen,
+    path: 'servers/:profileId',
+    kind: 'detail',
+    access: 'anyone',
+  },
   Certificate: { screen: CertificateScreen, path: 'certificate', kind: 'detail', access: 'anyone' },
   SignIn: { screen: SignInScreen, path: 'sign-in', kind: 'detail', access: 'guest' },
-  Invitation: { screen: InvitationScreen, path: 'invite', kind: 'detail', access: 'anyone', fragment: 'code' },
-  Setup: { screen: SetupScreen, path: 'setup', kind: 'detail', access: 'anyone', fragment: 'code' },
+  Invitation: {
+    screen: freshPerLink(InvitationScreen),
+    path: 'invite',
+    kind: 'detail',
+    access: 'anyone',
+    fragment: 'code',
+  },
+  Setup: {
+    screen: freshPerLink(SetupScreen),
+    path: 'setup',
+    kind: 'detail',
+    access: 'anyone',
+    fragment: 'code',
+  },
   ChangePassword: { screen: ChangePasswordScreen, path: 'password', kind: 'form' },
 };

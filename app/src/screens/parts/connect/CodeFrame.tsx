@@ -1,4 +1,12 @@
-import { Button, EntryFrame, Note, TextField, useField, type EntryFrameProps, type FormHandle } from '@components';
+import {
+  Button,
+  EntryFrame,
+  Note,
+  TextField,
+  useField,
+  type EntryFrameProps,
+  type FormHandle,
+} from '@components';
 import { OpenInApp } from '@components/connect/OpenInApp';
 import { readLink } from '@ecm/core/connect';
 import type { CodeServer } from '@hooks/useCodeForm';
@@ -36,11 +44,27 @@ export function CodeFrame({ kind, form, server, submitLabel, children, ...entry 
   };
 
   return (
-    <EntryFrame {...entry} note={test.baseUrl ? { icon: 'server', title: t('signIn.server'), text: test.baseUrl } : undefined}>
+    <EntryFrame
+      {...entry}
+      note={
+        test.baseUrl ? { icon: 'server', title: t('signIn.server'), text: test.baseUrl } : undefined
+      }
+    >
       {isOpen && (
         <>
-          <TextField {...code} onChange={takingLinks(code.onChange)} kind="code" label={t('signIn.code')} hint={t('signIn.codeHint')} />
-          <TextField {...address} onChange={takingLinks(address.onChange)} kind="url" label={t('servers.address')} />
+          <TextField
+            {...code}
+            onChange={takingLinks(code.onChange)}
+            kind="code"
+            label={t('signIn.code')}
+            hint={t('signIn.codeHint')}
+          />
+          <TextField
+            {...address}
+            onChange={takingLinks(address.onChange)}
+            kind="url"
+            label={t('servers.address')}
+          />
         </>
       )}
       {children}
@@ -50,7 +74,9 @@ export function CodeFrame({ kind, form, server, submitLabel, children, ...entry 
         form.failure && <Note tone="danger" text={form.failure} />
       )}
       <Button variant="gold" label={submitLabel} busy={form.busy} onPress={form.submit} />
-      {!isOpen && test.baseUrl && <OpenInApp link={{ kind, baseUrl: test.baseUrl, code: code.value }} />}
+      {!isOpen && test.baseUrl && (
+        <OpenInApp link={{ kind, baseUrl: test.baseUrl, code: code.value }} />
+      )}
     </EntryFrame>
   );
 }

@@ -13,14 +13,29 @@ export function FirstServer() {
       heading={t('servers.firstHeading')}
       highlight={t('servers.firstHighlight')}
       intro={t('servers.firstIntro')}
-      note={{ icon: 'shield-lock-outline', title: t('servers.privateTitle'), text: t('servers.privateHint') }}
+      note={{
+        icon: 'shield-lock-outline',
+        title: t('servers.privateTitle'),
+        text: t('servers.privateHint'),
+      }}
     >
       <Text variant="strong" center>
         {own ? own.address : t('servers.empty')}
       </Text>
-      {own && <Button variant="gold" label={t('servers.useOwn')} busy={own.busy} onPress={own.accept} />}
-      <Button variant={own ? 'outline' : 'gold'} icon="plus" label={t('servers.add')} onPress={() => navigation.navigate('ServerForm')} />
-      <Button variant="plain" label={t('signIn.haveInvitation')} onPress={() => navigation.navigate('Invitation')} />
+      {own && (
+        <Button variant="gold" label={t('servers.useOwn')} busy={own.busy} onPress={own.accept} />
+      )}
+      <Button
+        variant={own ? 'outline' : 'gold'}
+        icon="plus"
+        label={t('servers.add')}
+        onPress={() => navigation.navigate('ServerForm')}
+      />
+      <Button
+        variant="plain"
+        label={t('signIn.haveInvitation')}
+        onPress={() => navigation.navigate('Invitation')}
+      />
     </EntryFrame>
   );
 }

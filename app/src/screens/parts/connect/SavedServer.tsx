@@ -32,8 +32,16 @@ export function SavedServer({ profile }: { profile: ServerProfile }) {
       title: profile.label,
       actions: [
         { icon: 'pencil-outline', label: t('common.edit'), onPress: edit },
-        { icon: 'qrcode', label: t('servers.connectDevice'), onPress: () => navigation.navigate('ConnectDevice', { profileId: profile.id }) },
-        { icon: 'certificate-outline', label: t('verdict.certificateSteps'), onPress: () => navigation.navigate('Certificate', { address: profile.baseUrl }) },
+        {
+          icon: 'qrcode',
+          label: t('servers.connectDevice'),
+          onPress: () => navigation.navigate('ConnectDevice', { profileId: profile.id }),
+        },
+        {
+          icon: 'certificate-outline',
+          label: t('verdict.certificateSteps'),
+          onPress: () => navigation.navigate('Certificate', { address: profile.baseUrl }),
+        },
         { icon: 'delete-outline', label: t('common.delete'), danger: true, onPress: remove },
       ],
     });

@@ -1,0 +1,10 @@
+import type { ComponentType } from 'react';
+
+/** A form takes its values from a link once. A further link to the open screen starts it anew. */
+export function freshPerLink<Props extends { route: { params?: object } }>(
+  Screen: ComponentType<Props>,
+): ComponentType<Props> {
+  return function FreshScreen(props) {
+    return <Screen key={JSON.stringify(props.route.params)} {...props} />;
+  };
+}
