@@ -3,17 +3,14 @@ import { MIN_PASSWORD_LENGTH } from '@ecm/core/accounts';
 import { useSetupForm } from '@hooks/useSignInForms';
 import { useT } from '@i18n';
 import type { ScreenProps } from '@navigation/types';
-import moment from 'moment-timezone';
-import { useMemo } from 'react';
+import { timeZoneOptions } from '@utils/timeZones';
+import { useState } from 'react';
 import { CodeFrame } from './parts/connect/CodeFrame';
 
 export function SetupScreen({ route }: ScreenProps<'Setup'>) {
   const t = useT();
   const { form, server } = useSetupForm(route.params);
-  const zones = useMemo(
-    () => moment.tz.names().map(value => ({ value, label: value.replace(/_/g, ' ') })),
-    [],
-  );
+  const [zones] = useState(() => timeZoneOptions(form.getValues('timeZone')));
   return (
     <CodeFrame
       kind="setup"

@@ -1,7 +1,8 @@
 import { cacheStorage } from '@platform/key-value';
 import { profilesService } from '@services/profiles.service';
+import { sessionsService } from '@services/sessions.service';
 import { registerUserData } from '@services/user-data';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   ADMIN_EMAIL,
   fill,
@@ -69,6 +70,19 @@ test('another server at the address gets neither token nor password until it is 
   await signInWith(ADMIN_EMAIL);
   expect(await signedIn()).toBeOnTheScreen();
   expect(network.requests.map(({ token }) => token)).not.toContain(`Bearer ${first.admin.token}`);
+});
+
+test('a server that is replaced while the app stays open gets no token', async () => {
+  await renderApp({ path: 'users' });
+  await screen.findByText(new RegExp(ADMIN_EMAIL));
+  await startFake();
+  network.requests = [];
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61_000);
+  const call = sessionsService.me();
+  later.mockRestore();
+  await act(() => expect(call).rejects.toMatchObject({ code: 'other_server' }));
+  await screen.findByText('A different server now answers at this address.');
+  expect(network.requests.filter(({ token }) => token)).toEqual([]);
 });
 
 test('after a 401 the same user returns to the same screen with the typed text', async () => {

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@ecm/core/common';
+import { MINUTE_MS, SECOND_MS } from '@ecm/core/common';
 import { forServer, type Reason, type Verdict } from '@ecm/core/connect';
 import { apiError, type ApiError } from './api-error';
 import { healthService } from './health.service';
@@ -21,11 +21,21 @@ export interface SessionOwner {
   onFailure(connection: Connection, error: ApiError): void;
 }
 
+interface Confirmation {
+  token: string;
+  startedAt: number;
+  verdict: Promise<Verdict>;
+  overdue: Promise<void>;
+}
+
+/** A server can be replaced between two calls without either of them failing. */
+const CONFIRMATION_LIFETIME_MS = MINUTE_MS;
+
 /** Away from the office, its private address often stays silent. The cache must not wait for that. */
 const PATIENCE_MS = 3 * SECOND_MS;
 
 let owner: SessionOwner | undefined;
-let confirmation: { token: string; verdict: Promise<Verdict>; overdue: Promise<void> } | undefined;
+let confirmation: Confirmation | undefined;
 
 /** The next call checks again who answers at the address, as is due when the network may differ. */
 export function doubtServer(): void {
@@ -81,9 +91,11 @@ export async function authorise(): Promise<Connection> {
   if (!connection) {
     throw apiError('unauthorized');
   }
-  if (confirmation?.token !== connection.token) {
+  const { token } = connection;
+  const now = Date.now();
+  if (confirmation?.token !== token || now - confirmation.startedAt > CONFIRMATION_LIFETIME_MS) {
     const verdict = confirm(connection);
-    confirmation = { token: connection.token, verdict, overdue: watchFor(verdict, connection) };
+    confirmation = { token, startedAt: now, verdict, overdue: watchFor(verdict, connection) };
   }
   const { reason } = await confirmation.verdict;
   requireCurrent(connection);
