@@ -1,11 +1,11 @@
-import { once } from 'node:events';
 import { ADMIN, startServer } from '../../e2e/support/server';
 import { fillDemo } from './fill';
 
 async function main(): Promise<void> {
   const server = await startServer();
-  const stopped = Promise.race(
-    ['SIGINT', 'SIGTERM', 'SIGHUP'].map(signal => once(process, signal)),
+  // npm and the terminal each send the signal, so the listeners stay until the data is deleted.
+  const stopped = new Promise(resolve =>
+    ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal => process.on(signal, resolve)),
   );
   try {
     const { editor, member } = await fillDemo(server);

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -35,14 +35,18 @@ export function DatePicker({
   children,
 }: DatePickerProps) {
   const [open, setOpen] = useState(false);
-  const unfolds = Platform.OS === 'ios';
-  const pick = (date: Date) => onChange(moment(date).format(PATTERNS[mode]));
+  const pick = (_: unknown, date: Date) => onChange(moment(date).format(PATTERNS[mode]));
 
   const toggle = () => {
     Keyboard.dismiss();
+    // As a component, Android's dialog would open again on every render.
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({ mode, value: dateOf(mode, value), onValueChange: pick });
+      return;
+    }
     // The iOS picker reports changes only, so the value that it starts on is taken at once.
-    if (unfolds && !open && !value) {
-      pick(new Date());
+    if (!open && !value) {
+      pick(null, new Date());
     }
     setOpen(!open);
   };
@@ -65,12 +69,8 @@ export function DatePicker({
           mode={mode}
           value={dateOf(mode, value)}
           locale={language}
-          display={unfolds ? IOS_DISPLAYS[mode] : 'default'}
-          onValueChange={(_, date) => {
-            setOpen(unfolds);
-            pick(date);
-          }}
-          onDismiss={() => setOpen(false)}
+          display={IOS_DISPLAYS[mode]}
+          onValueChange={pick}
         />
       )}
     </View>
