@@ -27,13 +27,16 @@ export function useResultList({ id, fields }: RecordSet) {
   const { page } = place;
   const setPage = (next: number) => setPlace({ within: view, page: next });
 
-  const result = useItemsQuery({
-    recordSetId: id,
-    page,
-    search: search || undefined,
-    sort: sort || undefined,
-    filter,
-  });
+  const result = useItemsQuery(
+    {
+      recordSetId: id,
+      page,
+      search: search || undefined,
+      sort: sort || undefined,
+      filter,
+    },
+    { refetchOnMountOrArgChange: true },
+  );
   const { currentData, isFetching } = result;
   const lastPage = currentData && Math.max(Math.ceil(currentData.total / PAGE_SIZE), 1);
   if (lastPage && page > lastPage) {

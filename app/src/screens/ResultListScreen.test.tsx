@@ -15,7 +15,7 @@ async function openList(count, as = 'member') {
     status: index === 7 ? 'Disputed' : 'Paid',
     note: index === 3 ? 'Größe' : '',
   }));
-  return renderApp({ server, as, path: set.path });
+  return { set, ...(await renderApp({ server, as, path: set.path })) };
 }
 
 test('pages, sorts, filters and searches, each from the first page', async () => {
@@ -63,4 +63,16 @@ test('a deleted entry leaves the list, which then says how to add one', async ()
   await screen.findByText('Delete this entry?');
   await user.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
   expect(await screen.findByText('Add the first one with the + button.')).toBeOnTheScreen();
+});
+
+test("an entry that is opened again shows a colleague's change", async () => {
+  const { user, server, set } = await openList(1);
+  await user.press(await screen.findByText('R-1'));
+  await screen.findByText('Last changed');
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+  const [{ id }] = (await set.list()).items;
+  await server.admin.patch(`/items/${id}`, { values: { note: 'Paid in cash' }, version: 1 });
+
+  await user.press(await screen.findByRole('row', { name: /^R-1/ }));
+  expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ export * from './items';
 export * from './problems';
 export * from './record-sets';
 export * from './templates';
-export * from './typed-numbers';
 export type { Outcome, StoredValue } from './types/field-kind';
 export { findOption } from './types/select';
 export { MAX_TEXT_LENGTH } from './types/text';

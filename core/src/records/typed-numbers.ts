@@ -1,6 +1,6 @@
 import type { Language } from '../common';
 
-export const NUMBER_MARKS: Record<Language, { decimal: string; group: string }> = {
+const NUMBER_MARKS: Record<Language, { decimal: string; group: string }> = {
   en: { decimal: '.', group: ',' },
   de: { decimal: ',', group: '.' },
   fr: { decimal: ',', group: '\u00a0' },

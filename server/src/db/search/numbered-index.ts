@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Dialect } from '../database';
+import { postgresSearch } from './postgres';
 
 /**
  * A column of folded text, in a table whose key is an integer. That key numbers the index's rows
@@ -52,10 +53,7 @@ const sqlite: NumberedSearch = {
 };
 
 const postgres: NumberedSearch = {
-  statements: ({ table, column }) => [
-    'create extension if not exists pg_trgm',
-    `create index "${table}_search" on "${table}" using gin ("${column}" gin_trgm_ops)`,
-  ],
+  statements: ({ column, ...index }) => postgresSearch.statements({ ...index, columns: [column] }),
   contains: (text, pattern) => sql`${text} like ${pattern}`,
   toPattern: word => `%${word.replace(/[\\%_]/g, '\\$&')}%`,
 };

@@ -24,7 +24,7 @@ export function FileLinks({ fileId }: FileLinksProps) {
   const offline = useOffline();
   const navigation = useNavigation();
   const mayWrite = useMayWriteSet();
-  const query = useItemsOfFileQuery(fileId);
+  const query = useItemsOfFileQuery(fileId, { refetchOnMountOrArgChange: true });
   const writableSets = useRecordSetsQuery().data?.filter(set => mayWrite(set.id)) ?? [];
   const [link] = useLinkFileMutation();
   const [unlink] = useUnlinkFileMutation();
