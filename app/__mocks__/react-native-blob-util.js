@@ -40,7 +40,7 @@ const fs = {
   stat: async path => ({ path, size: read(path).length, type: 'file' }),
   slice: async (from, to, start, end) => files.set(to, read(from).subarray(start, end)) && to,
   readFile: async (path, encoding) =>
-    encoding === 'ascii' ? [...read(path)] : read(path).toString(encoding),
+    encoding === 'ascii' ? [...Int8Array.from(read(path))] : read(path).toString(encoding),
   writeFile: async (path, data, encoding = 'utf8') =>
     void files.set(path, Buffer.from(data, encoding)),
 };

@@ -16,8 +16,9 @@ export const removePath = (path: string): Promise<void> => fs.unlink(path).catch
 
 export const removeFile = (uri: string): Promise<void> => removePath(pathOf(uri));
 
-export async function readStart(uri: string, length: number): Promise<ArrayLike<number>> {
+export async function readStart(uri: string, length: number): Promise<Uint8Array> {
   const slice = scratchPath();
   await fs.slice(pathOf(uri), slice, 0, length);
-  return fs.readFile(slice, 'ascii').finally(() => removePath(slice));
+  // Both systems report signed bytes.
+  return Uint8Array.from(await fs.readFile(slice, 'ascii').finally(() => removePath(slice)));
 }
