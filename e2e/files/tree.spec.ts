@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { madeFolder, openTo } from '../../server/src/testing/folders';
 import { signIn } from '../support/sign-in';
 import { expect, ok, test } from '../support/test';
@@ -116,4 +117,28 @@ test('a long folder loads as it scrolls, and all of it can be selected', async (
   await page.getByText('Bill 60.bin').click({ delay: 700 });
   await press(page, 'Select all');
   await expect(page.getByText('120 selected')).toBeVisible();
+});
+
+test('the grid shows thumbnails, and a selection is handed to the browser as a ZIP link', async ({
+  page,
+  server,
+}) => {
+  const create = { width: 600, height: 800, channels: 3, background: 'teal' } as const;
+  await ok(server.admin.upload('inbox', 'Receipt.jpg', await sharp({ create }).jpeg().toBuffer()));
+  await signIn(page, server);
+  await page.goto('/files');
+  await press(page, 'Show as grid');
+  await expect(page.getByRole('button', { name: /^Receipt/ }).locator('img')).toHaveJSProperty(
+    'complete',
+    true,
+  );
+
+  await press(page, 'Select');
+  await press(page, 'Select all');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, 'Download as ZIP'),
+  ]);
+  expect(download.url()).toMatch(`${server.url}/api/v1/archives/`);
+  await expect(page.getByText(/^Downloading .*\.zip/)).toBeVisible();
 });

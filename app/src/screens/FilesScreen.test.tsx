@@ -1,6 +1,7 @@
 import { madeFolder, uploaded } from '@ecm/server/testing';
 import { network, renderApp, restartApp } from '@testing';
 import { screen, waitFor } from '@testing-library/react-native';
+import Share from 'react-native-share';
 import { folderTree, goneFromScreen, pressButton, startOffice } from '@testing/files';
 
 const bills = () => screen.getAllByText(/^Bill \d+\.txt$/).map(text => text.props.children);
@@ -144,4 +145,18 @@ test("the tree's count catches up with a colleague's upload when the folder is o
   await uploaded(admin, notices, 'Holidays.txt');
   await pressButton(user, 'Notices, 1 file');
   expect(await screen.findByRole('button', { name: 'Notices, 2 files' })).toBeOnTheScreen();
+});
+
+test('a folder goes to the share sheet as a ZIP from the cache', async () => {
+  const { server, accounts } = await startOffice();
+  const { user } = await renderApp({ server, path: `files/${accounts}` });
+  await pressButton(user, 'Actions for 2026');
+  await pressButton(user, 'Download as ZIP');
+  await waitFor(() =>
+    expect(Share.open).toHaveBeenCalledWith({
+      url: expect.stringMatching(/^file:.*2026.*\.zip$/),
+      type: 'application/zip',
+      failOnCancel: false,
+    }),
+  );
 });

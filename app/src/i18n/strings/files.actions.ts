@@ -22,6 +22,12 @@ export const fileActionStrings = {
     'Mostrar en su carpeta',
   ],
   zip: ['Download as ZIP', 'Als ZIP herunterladen', 'Télécharger en ZIP', 'Descargar como ZIP'],
+  downloading: [
+    'Downloading {{name}} ({{size}})',
+    '{{name}} wird heruntergeladen ({{size}})',
+    'Téléchargement de {{name}} ({{size}})',
+    'Descargando {{name}} ({{size}})',
+  ],
   select: ['Select', 'Auswählen', 'Sélectionner', 'Seleccionar'],
   selectAll: ['Select all', 'Alle auswählen', 'Tout sélectionner', 'Seleccionar todo'],
   endSelection: [

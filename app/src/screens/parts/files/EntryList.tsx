@@ -1,7 +1,7 @@
 import { IconTile, ItemList, LoadingView, Note, Row, type ItemListProps } from '@components';
 import { countsText } from '@components/files/countsText';
 import { EntryCard } from '@components/files/EntryCard';
-import { fileLook, folderLook } from '@components/files/fileLook';
+import { folderLook } from '@components/files/fileLook';
 import { childrenOf, isFile, parentOf, type FolderEntry } from '@ecm/core/files';
 import type { FolderEntries } from '@hooks/useFolderEntries';
 import { useFolderTree } from '@hooks/useFolderTree';
@@ -11,6 +11,7 @@ import { errorText, useT } from '@i18n';
 import { COLUMN_WIDTH, u } from '@theme';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FilePicture } from './FilePicture';
 
 type Handler = (entry: FolderEntry) => void;
 
@@ -34,8 +35,10 @@ interface CellProps extends Pick<EntryListProps, 'onPress' | 'onLongPress' | 'on
 const TILE_WIDTH = u(130);
 
 const Cell = memo(function Cell({ entry, onPress, onLongPress, onMenu, ...card }: CellProps) {
-  const picture = (
-    <IconTile {...(isFile(entry) ? fileLook(entry.mimeType) : folderLook(entry.id))} />
+  const picture = isFile(entry) ? (
+    <FilePicture file={entry} large={card.upright} />
+  ) : (
+    <IconTile {...folderLook(entry.id)} />
   );
   return (
     <EntryCard

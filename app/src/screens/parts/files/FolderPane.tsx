@@ -96,7 +96,7 @@ export function FolderPane({ folderId, onOpen }: FolderPaneProps) {
         />
       )}
       {listing.entries.length > 0 && (
-        <ListTools listing={listing} onSelect={() => selection.set([])} />
+        <ListTools listing={listing} onSelect={() => selection.set(selection.entries)} />
       )}
     </>
   );

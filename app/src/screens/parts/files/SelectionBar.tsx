@@ -52,6 +52,13 @@ export function SelectionBar({ selection, listing, actions }: SelectionBarProps)
       />
       <IconButton
         color="onBar"
+        icon="download"
+        label={t('files.zip')}
+        disabled={isIdle}
+        onPress={() => actions.download(entries)}
+      />
+      <IconButton
+        color="onBar"
         icon="folder-move-outline"
         label={t('common.move')}
         disabled={isLocked}

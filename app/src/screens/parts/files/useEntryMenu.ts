@@ -45,6 +45,12 @@ export function useEntryMenu(
         onPress: () => actions.move([entry]),
       },
       !isFile(entry) && {
+        ...online,
+        icon: 'download',
+        label: t('files.zip'),
+        onPress: () => actions.download([entry]),
+      },
+      !isFile(entry) && {
         icon: 'account-key-outline',
         label: t('access.title'),
         onPress: () => navigation.navigate('FolderAccess', { folderId: id }),

@@ -2,6 +2,7 @@ import { mayUseTopLevel, moveTargetCheck, parentOf, type FolderEntry } from '@ec
 import { useEntryChanges } from '@hooks/useEntryChanges';
 import { useFolderTree } from '@hooks/useFolderTree';
 import { useSession } from '@hooks/useSession';
+import { useZipDownload } from '@hooks/useZipDownload';
 import { useT } from '@i18n';
 import { useMemo, useState } from 'react';
 import { FolderChooser } from './FolderChooser';
@@ -12,12 +13,13 @@ interface Moving {
   finish: (moved: boolean | Promise<boolean>) => void;
 }
 
-/** Rename, move and delete for files and folders. The screen renders `chooser` for the move. */
+/** Rename, move, delete and ZIP for files and folders. The screen renders `chooser` for the move. */
 export function useFileActions() {
   const t = useT();
   const { me } = useSession();
   const { tree } = useFolderTree();
   const { rename, moveTo, remove } = useEntryChanges();
+  const download = useZipDownload();
   const [moving, setMoving] = useState<Moving>();
   const [visible, setVisible] = useState(false);
   const entries = moving?.entries;
@@ -46,7 +48,7 @@ export function useFileActions() {
       onCancelled={() => moving.finish(false)}
     />
   );
-  return { rename, move, remove, chooser };
+  return { rename, move, remove, download, chooser };
 }
 
 export type FileActions = ReturnType<typeof useFileActions>;
