@@ -31,7 +31,7 @@ export async function uploadDocuments(page: Page, ...files: Array<ReturnType<typ
 
 /** A photographed sheet of paper with one line on it. */
 export const sheet = (line: string) =>
-  sharp({ text: { text: line, font: 'sans 48', dpi: 150 } })
+  sharp({ text: { text: line, font: 'sans 20', dpi: 150 } })
     .extend({ top: 300, bottom: 1400, left: 200, right: 200, background: 'black' })
     .png()
     .toBuffer()
