@@ -1,6 +1,5 @@
-import type { documentsProblems } from '@ecm/core/documents';
-import type { ProblemStrings, Strings } from '@i18n';
+import type { Strings } from '@i18n';
+
+export { documentsProblemStrings } from './documents.problems';
 
 export const documentsStrings = {} satisfies Strings;
-
-export const documentsProblemStrings: ProblemStrings<typeof documentsProblems> = {};
