@@ -3,6 +3,7 @@ import { PRODUCT_VERSION } from '@ecm/core/common';
 import { program } from 'commander';
 import { OperatorError } from '../operator-error';
 import type { CheckOptions } from './check';
+import { addOperatorCommands } from './operator-commands';
 import { withServeOptions, type ServeOptions } from './serve-options';
 
 const beside = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
@@ -22,6 +23,8 @@ program
   .action(async (address: string, options: CheckOptions) =>
     (await import('./check')).check(address, options),
   );
+
+addOperatorCommands(program);
 
 try {
   await program.parseAsync();
