@@ -1,4 +1,7 @@
 import type { RouteTable } from '@navigation/route';
+import { FileDetailScreen } from '@screens/FileDetailScreen';
+import { InboxScreen } from '@screens/InboxScreen';
+import { SearchScreen } from '@screens/SearchScreen';
 
 export type DocumentsParams = {
   FileDetail: { fileId: string };
@@ -6,4 +9,8 @@ export type DocumentsParams = {
   Inbox: undefined;
 };
 
-export const documentsRoutes: Partial<RouteTable<DocumentsParams>> = {};
+export const documentsRoutes: RouteTable<DocumentsParams> = {
+  FileDetail: { screen: FileDetailScreen, path: 'file/:fileId', kind: 'detail' },
+  Search: { screen: SearchScreen, path: 'search', kind: 'top' },
+  Inbox: { screen: InboxScreen, path: 'inbox', kind: 'top' },
+};

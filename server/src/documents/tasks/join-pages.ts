@@ -1,9 +1,10 @@
+import { PDFDocument } from 'pdf-lib';
+
 /** The long edge of A4, in points. */
 const PAGE_POINTS = 842;
 
 /** A PDF that holds the JPEGs as they are, one to a page. */
 export async function joinPages(jpegs: Buffer[]): Promise<Buffer> {
-  const { PDFDocument } = await import('pdf-lib');
   // With no creation time, the same pages give the same bytes and count as a duplicate.
   const pdf = await PDFDocument.create({ updateMetadata: false });
   for (const jpeg of jpegs) {

@@ -1,13 +1,16 @@
-import { readFile } from 'node:fs/promises';
+import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
-import sharp, { type Sharp } from 'sharp';
-import type { Worker } from 'tesseract.js';
-import { unreadable } from './images';
+import type { Sharp } from 'sharp';
+import type { Page, Worker } from 'tesseract.js';
+import { cleanPage } from './clean-page';
 
-export const RECOGNITION_EDGE = 2600;
-const MORE_LANGUAGES = ['deu', 'fra', 'spa'];
+const LANGUAGES = ['eng', 'deu', 'fra', 'spa'];
+
+/** Much text with less confidence than this, out of 100, is a page that lies the wrong way up. */
+const SURE = 70;
+const MUCH_TEXT = 60;
 
 /** The worker's entry file finds the installed packages, in a checkout and in a release. */
 const modelFolder = (language: string): string =>
@@ -16,32 +19,48 @@ const modelFolder = (language: string): string =>
     '4.0.0_best_int',
   );
 
-/** tesseract.js takes one folder of models, so the others go straight into its own memory. */
+/** tesseract.js takes one folder of models, so they share a temporary one while it starts. */
 async function startTesseract(): Promise<Worker> {
-  const { createWorker, OEM } = await import('tesseract.js');
-  const worker = await createWorker('eng', OEM.LSTM_ONLY, {
-    langPath: modelFolder('eng'),
-    cacheMethod: 'none',
-    // A failure also rejects the call that caused it.
-    errorHandler: () => undefined,
-  });
-  for (const language of MORE_LANGUAGES) {
-    const name = `${language}.traineddata`;
-    const model = gunzipSync(await readFile(join(modelFolder(language), `${name}.gz`)));
-    await worker.FS('writeFile', [name, model]);
+  const { createWorker, OEM, PSM } = (await import('tesseract.js')).default;
+  const langPath = await mkdtemp(join(tmpdir(), 'ecm-models-'));
+  try {
+    for (const language of LANGUAGES) {
+      const name = `${language}.traineddata.gz`;
+      await copyFile(join(modelFolder(language), name), join(langPath, name));
+    }
+    const worker = await createWorker(LANGUAGES, OEM.LSTM_ONLY, {
+      langPath,
+      cacheMethod: 'none',
+      // A failure also rejects the call that caused it.
+      errorHandler: () => undefined,
+    });
+    await worker.setParameters({
+      // Page layout analysis drops the figures of ruled tables, and search needs no reading order.
+      tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+      user_defined_dpi: '240',
+      tessedit_do_invert: '0',
+      debug_file: '/dev/null',
+    });
+    return worker;
+  } finally {
+    await rm(langPath, { recursive: true });
   }
-  await worker.reinitialize(
-    'eng',
-    OEM.LSTM_ONLY,
-    `tessedit_load_sublangs ${MORE_LANGUAGES.join('+')}`,
-  );
-  return worker;
 }
 
 let tesseract: Promise<Worker> | undefined;
 
-export async function recogniseText(page: Sharp): Promise<string> {
-  const image = await sharp(await page.greyscale().png().toBuffer().catch(unreadable)).toBuffer();
+async function recognise(page: Sharp): Promise<Page> {
   const worker = await (tesseract ??= startTesseract());
-  return (await worker.recognize(image, { rotateAuto: true })).data.text;
+  const image = await page.png({ compressionLevel: 1 }).toBuffer();
+  return (await worker.recognize(image, { rotateAuto: true })).data;
+}
+
+export async function recogniseText(image: Sharp): Promise<string> {
+  const page = await cleanPage(image);
+  const upright = await recognise(page.clone());
+  if (upright.confidence >= SURE || upright.text.length < MUCH_TEXT) {
+    return upright.text;
+  }
+  const turned = await recognise(page.rotate(180));
+  return (turned.confidence > upright.confidence ? turned : upright).text;
 }

@@ -1,8 +1,8 @@
 import { idParamsSchema } from '@ecm/core/common';
 import { archiveLinkSchema, archiveParamsSchema } from '@ecm/core/documents';
 import { selectionSchema, type Selection } from '@ecm/core/files';
-import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import { attachment } from '../../http/attachment';
 import { route, type Caller } from '../../http/route';
 import { createArchiveLink, followArchiveLink } from './archive-links';
 import { planArchive } from './archive-plan';
@@ -18,7 +18,7 @@ async function sendArchive(
   const { stream, size } = await streamZip(context.storage, plan, actor.language);
   return reply
     .type(ZIP)
-    .header('content-disposition', contentDisposition(plan.name))
+    .header('content-disposition', attachment(plan.name))
     .header('content-length', size)
     .send(stream);
 }

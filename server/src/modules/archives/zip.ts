@@ -19,7 +19,7 @@ export async function streamZip(
   plan: ArchivePlan,
   language: Language,
 ): Promise<{ stream: Readable; size: number }> {
-  const { ZipFile } = await import('yazl');
+  const { ZipFile } = (await import('yazl')).default;
   const zip = new ZipFile();
   const stream = zip.outputStream as Readable;
   const fail = (error: Error): void => void stream.destroy(error);
