@@ -25,7 +25,7 @@ test('a scan of three pages is filed, and found by a word printed on page two', 
   await expect(page.getByText('1 / 3')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Garden');
   await page.getByText('Choose folder').click();
-  await page.getByText('Invoices').click();
+  await page.getByRole('button', { name: 'Invoices, 0 files' }).click();
   await page.getByRole('button', { name: 'Choose', exact: true }).click();
   await page.getByRole('button', { name: 'File and next' }).click();
   await expect(page.getByText('Everything is filed')).toBeVisible();

@@ -29,7 +29,7 @@ export function startWorker(options: WorkerOptions): WorkerProcess {
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   if (options.lowPriority && child.pid) {
-    setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   }
 
   let alive = true;

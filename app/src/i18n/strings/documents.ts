@@ -1,5 +1,6 @@
-import type { documentsProblems } from '@ecm/core/documents';
-import type { ProblemStrings, Strings } from '@i18n';
+import type { Strings } from '@i18n';
+
+export { documentsProblemStrings } from './documents.problems';
 
 export const documentsStrings = {
   viewer: {
@@ -126,46 +127,3 @@ export const documentsStrings = {
     scan: ['Scan paper', 'Papier scannen', 'Numériser un document', 'Escanear papel'],
   },
 } satisfies Strings;
-
-export const documentsProblemStrings: ProblemStrings<typeof documentsProblems> = {
-  image_unreadable: [
-    'Dieses Bild ist beschädigt oder hat ein unlesbares Format.',
-    'Cette image est endommagée ou dans un format illisible.',
-    'Esta imagen está dañada o tiene un formato ilegible.',
-  ],
-  image_too_large: [
-    'Dieses Bild hat mehr als {{max}} Megapixel.',
-    'Cette image dépasse {{max}} mégapixels.',
-    'Esta imagen tiene más de {{max}} megapíxeles.',
-  ],
-  document_locked: [
-    'Diese Datei ist passwortgeschützt.',
-    'Ce fichier est protégé par un mot de passe.',
-    'Este archivo está protegido con contraseña.',
-  ],
-  document_damaged: [
-    'Diese Datei ist beschädigt und kann nicht angezeigt werden.',
-    'Ce fichier est endommagé et ne peut pas être affiché.',
-    'Este archivo está dañado y no se puede mostrar.',
-  ],
-  document_too_complex: [
-    'Das Lesen dieser Datei braucht zu viel Zeit oder Speicher.',
-    'La lecture de ce fichier demande trop de temps ou de mémoire.',
-    'Leer este archivo requiere demasiado tiempo o memoria.',
-  ],
-  no_preview: [
-    'Für diese Dateiart gibt es keine Vorschau.',
-    'Il n’y a pas d’aperçu pour ce type de fichier.',
-    'No hay vista previa para este tipo de archivo.',
-  ],
-  archive_expired: [
-    'Dieser Link ist abgelaufen. Starten Sie den Download erneut.',
-    'Ce lien a expiré. Relancez le téléchargement.',
-    'Este enlace ha caducado. Inicie de nuevo la descarga.',
-  ],
-  archive_too_large: [
-    'Ein ZIP fasst höchstens {{max}} Dateien und Ordner. Wählen Sie weniger.',
-    'Un ZIP contient au plus {{max}} fichiers et dossiers. Choisissez-en moins.',
-    'Un ZIP admite como máximo {{max}} archivos y carpetas. Elija menos.',
-  ],
-};
