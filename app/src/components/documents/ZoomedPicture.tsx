@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Image, ScrollView, View } from 'react-native';
+import { useColors } from '@theme';
 
 export interface ZoomedPictureProps {
   uri: string;
@@ -11,8 +12,12 @@ export interface ZoomedPictureProps {
 
 export function ZoomedPicture({ uri, label, height, zoom }: ZoomedPictureProps) {
   const [width, setWidth] = useState(0);
+  const backgroundColor = useColors().tray;
   return (
-    <View style={{ height }} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={{ height, backgroundColor }}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       <ScrollView nestedScrollEnabled scrollEnabled={zoom > 1}>
         <ScrollView horizontal scrollEnabled={zoom > 1}>
           <Image

@@ -51,7 +51,7 @@ export function FilingSheet({ file, count, onSkip }: FilingSheetProps) {
       title={t('files.inbox')}
       subtitle={t('filing.left', { count })}
       footer={
-        <>
+        <Row>
           <Button
             variant="outline"
             label={t('filing.skip')}
@@ -66,7 +66,7 @@ export function FilingSheet({ file, count, onSkip }: FilingSheetProps) {
             disabled={offline || !file.canWrite}
             onPress={form.submit}
           />
-        </>
+        </Row>
       }
     >
       <Preview file={file} share={0.28} />
