@@ -25,7 +25,59 @@ test("the browser's back, forward and reload follow the screens @desktop", async
   await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();
   await expect(page).toHaveURL('/settings');
   await page.goBack();
-  await expect(page.getByText('At a glance')).toBeVisible();
+  await expect(heading(page, 'Users')).toBeVisible();
+});
+
+test("the browser's back retraces every section that the menu opened @desktop", async ({
+  page,
+}) => {
+  const menu = name => () => page.getByRole('navigation').getByRole('button', { name }).click();
+  const steps = [
+    [menu('Users'), '/users', 'Users'],
+    [() => button(page, /^Roles/).click(), '/roles', 'Roles'],
+    [menu('Calendar'), '/calendar', 'Calendar'],
+    [menu('Dashboard'), '/', ADMIN.displayName],
+    [menu('Settings'), '/settings', 'Settings'],
+  ];
+  async function take([move, url, title]) {
+    await move();
+    await expect(page).toHaveURL(url);
+    await expect(heading(page, title)).toBeVisible();
+  }
+  await page.goto('/');
+  for (const step of steps) {
+    await take(step);
+  }
+  await take(steps.at(-1));
+  await take([() => button(page, /^About/).click(), '/about', 'About']);
+  await take([() => button(page, 'Back').click(), '/settings', 'Settings']);
+  for (const [, url, title] of steps.toReversed().slice(1)) {
+    await take([() => page.goBack(), url, title]);
+  }
+  for (const [, url, title] of steps.slice(1)) {
+    await take([() => page.goForward(), url, title]);
+  }
+});
+
+test('a live switch between light and dark leaves no part behind @desktop', async ({ page }) => {
+  const colours = () =>
+    page.evaluate(() =>
+      [...document.querySelectorAll('#root *')].map(element => {
+        const { color, backgroundColor } = getComputedStyle(element);
+        return color + backgroundColor;
+      }),
+    );
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.goto('/calendar');
+  await expect(page.getByText('Nothing planned')).toBeVisible();
+  await expect(page.getByText('No record sets yet')).toBeVisible();
+  const dark = await colours();
+  for (let round = 0; round < 3; round++) {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await expect.poll(colours).not.toEqual(dark);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect.poll(colours).toEqual(dark);
+  }
 });
 
 test('neither the menu nor the back button loses typed text without asking @desktop', async ({
@@ -44,6 +96,7 @@ test('neither the menu nor the back button loses typed text without asking @desk
   await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();
   await button(page, 'Discard').click();
   await expect(heading(page, 'Settings')).toBeVisible();
+  await expect(page).toHaveURL('/settings');
 });
 
 test('an ended session returns to the same form with its text', async ({ page, server }) => {

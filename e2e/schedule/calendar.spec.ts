@@ -19,7 +19,7 @@ test("an appointment is typed and exported in the store's zone, wherever the dev
   await page.getByLabel('End time').fill('01:30');
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByRole('button', { name: 'Sunday, March 1, 2026, 1 event' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sunday, 1 March 2026, 1 event' })).toBeVisible();
   await page.getByRole('button', { name: 'Audit' }).click();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export to calendar' }).click();
@@ -43,4 +43,14 @@ test('the day view follows the window when it is resized', async ({ page, server
       expect(width - box.x - box.width).toBeLessThan(40);
     }).toPass();
   }
+});
+
+test("an appointment's end moves along with its start", async ({ page, server }) => {
+  await signIn(page, server);
+  await page.goto('/appointment?date=2026-03-03');
+  await page.getByLabel('Start time').fill('14:30');
+  await expect(page.getByLabel('End time')).toHaveValue('15:30');
+  await page.getByLabel('Start time').fill('23:30');
+  await expect(page.getByLabel('End time')).toHaveValue('00:30');
+  await expect(page.getByLabel('End date')).toHaveValue('2026-03-04');
 });

@@ -17,7 +17,7 @@ test("an administrator mends a forgotten clock-out, on the store's date", async 
   await page.goto('/time/report?date=2026-02-01');
   await page.getByRole('combobox', { name: 'User' }).click();
   await page.getByRole('radio', { name: 'Clerk' }).click();
-  await expect(page.getByRole('heading', { name: 'Feb 1, 2026' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 Feb 2026' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Over 16 h' }).click();
   await page.getByLabel('End time').fill('08:00');

@@ -1,13 +1,20 @@
 import { canReadSet, canWriteSet, type Role } from '@ecm/core/accounts';
 import { check, type Checked } from '@ecm/core/problems';
 import {
+  mergeDesigns,
   newRecordSetSchema,
   type FieldDraft,
   type NewRecordSet,
   type RecordSet,
   type SetTemplate,
 } from '@ecm/core/records';
-import { useChangeRecordSetMutation, useCreateRecordSetMutation } from '@store/api/records.api';
+import { useT } from '@i18n';
+import { isConflict } from '@services/api-error';
+import {
+  recordsApi,
+  useChangeRecordSetMutation,
+  useCreateRecordSetMutation,
+} from '@store/api/records.api';
 import { useState } from 'react';
 import { useSchemaForm, type SchemaForm } from './useSchemaForm';
 
@@ -62,13 +69,16 @@ export function designValues(
   };
 }
 
+const typedFields = (fields: FieldInputs[]): FieldDraft[] =>
+  fields.map(field => ({
+    ...field,
+    options: field.type === 'select' ? field.options.split('\n').filter(line => line.trim()) : [],
+  }));
+
 function checkDesign({ fields, access, ...naming }: DesignValues): Checked<NewRecordSet> {
   const result = check(newRecordSetSchema, {
     ...naming,
-    fields: fields.map(field => ({
-      ...field,
-      options: field.type === 'select' ? field.options.split('\n').filter(line => line.trim()) : [],
-    })),
+    fields: typedFields(fields),
     access: access.map(({ roleId, right }) => ({
       roleId,
       canRead: right !== 'none',
@@ -86,27 +96,45 @@ function checkDesign({ fields, access, ...naming }: DesignValues): Checked<NewRe
   return { faults: Object.fromEntries(faults) };
 }
 
+/** The form of a new or saved set. After a conflict it takes in the other change and keeps the input. */
 export function useDesignForm(
   roles: Role[],
   saved: RecordSet | undefined,
   onSaved: () => void,
 ): DesignForm {
+  const t = useT();
   const [create] = useCreateRecordSetMutation();
   const [change] = useChangeRecordSetMutation();
-  const [{ set, initial }] = useState(() => ({
-    set: saved,
-    initial: designValues(roles, saved),
-  }));
+  const [readAgain] = recordsApi.useLazyRecordSetQuery();
+  const [base, setBase] = useState(saved);
+  const [initial] = useState(() => designValues(roles, saved));
+
+  function rebase(before: RecordSet, fresh: RecordSet): void {
+    const { access, fields, ...naming } = form.getValues();
+    const merged = mergeDesigns(before, { ...naming, fields: typedFields(fields) }, fresh);
+    form.reset(
+      { ...designValues(roles, merged), access },
+      { keepDefaultValues: true, keepDirty: true },
+    );
+    setBase(fresh);
+  }
 
   const form: DesignForm = useSchemaForm(checkDesign, initial, async design => {
     // Rights that were left alone are not sent, so they cannot undo a change in the role editor.
     const access = design.access.filter(
       (_, index) => form.getValues(`access.${index}.right`) !== initial.access[index]?.right,
     );
-    await (
-      set ? change({ ...design, access, id: set.id, version: set.version }) : create(design)
-    ).unwrap();
+    try {
+      await (
+        base ? change({ ...design, access, id: base.id, version: base.version }) : create(design)
+      ).unwrap();
+    } catch (error) {
+      if (base && isConflict(error)) {
+        rebase(base, await readAgain(base.id).unwrap());
+      }
+      throw error;
+    }
     onSaved();
   });
-  return form;
+  return { ...form, failure: isConflict(form.error) ? t('designer.conflict') : form.failure };
 }

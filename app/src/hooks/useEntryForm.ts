@@ -12,7 +12,7 @@ import {
   type Typed,
 } from '@ecm/core/records';
 import { useLanguage, useT } from '@i18n';
-import { toApiError } from '@services/api-error';
+import { isConflict } from '@services/api-error';
 import { recordsApi, useChangeItemMutation, useCreateItemMutation } from '@store/api/records.api';
 import { useState } from 'react';
 import { useSchemaForm } from './useSchemaForm';
@@ -92,7 +92,5 @@ export function useEntryForm(
     remember: (file: FileItem) => setPicked(known => [file, ...known]),
   };
 }
-
-const isConflict = (error: unknown): boolean => toApiError(error).code === 'stale_version';
 
 export type EntryFormState = ReturnType<typeof useEntryForm>;

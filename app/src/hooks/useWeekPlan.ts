@@ -35,20 +35,30 @@ export function useWeekPlan(weekStart: string) {
     open: shifts.filter(isOpenShift).length,
   };
 
+  const reopened = shifts.filter(shift => isOpenShift(shift) && shift.status === 'published');
+
   async function draft(): Promise<void> {
     const { items } = await generateWeek(weekStart).unwrap();
     if (items.every(shift => shift.status !== 'draft')) {
-      toast.show(t('shifts.nothingToAdd'));
+      const open = items.filter(isOpenShift).length;
+      if (open > 0) {
+        toast.show(t('shifts.stillOpen', { count: open }));
+      } else if (reopened.length === 0) {
+        toast.show(t('shifts.nothingToAdd'));
+      }
     }
   }
 
   const generate = () =>
-    counts.drafts === 0
+    counts.drafts + reopened.length === 0
       ? toast.attempt(draft())
       : dialogs.confirm({
           icon: 'autorenew',
-          title: t('shifts.generateAgain'),
-          consequences: [t('shifts.generateAgainHint')],
+          title: t(counts.drafts > 0 ? 'shifts.generateAgain' : 'shifts.staffOpen'),
+          consequences: [
+            ...(counts.drafts > 0 ? [t('shifts.generateAgainHint')] : []),
+            ...(reopened.length > 0 ? [t('shifts.staffOpenHint')] : []),
+          ],
           confirmLabel: t('shifts.generate'),
           action: draft,
         });

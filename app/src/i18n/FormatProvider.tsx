@@ -1,3 +1,4 @@
+import { deviceLocales } from '@platform/locale';
 import { createFormat, type Format, type Region } from '@utils/format';
 import moment from 'moment-timezone';
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
@@ -18,7 +19,7 @@ export function FormatProvider({ region = DEVICE_REGION, children }: FormatProvi
   const t = useT();
   const { timeZone, currency } = region;
   const format = useMemo(
-    () => createFormat(language, t, { timeZone, currency }),
+    () => createFormat(language, t, { timeZone, currency }, deviceLocales()),
     [language, t, timeZone, currency],
   );
   return <FormatContext value={format}>{children}</FormatContext>;

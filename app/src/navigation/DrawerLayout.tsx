@@ -13,6 +13,7 @@ import { DrawerMenu } from './DrawerMenu';
 import type { Destination } from './links';
 import { allRoutes } from './routeTable';
 import { OpenMenuContext } from './ScreenSetting';
+import { trailToSection } from './trail';
 
 export interface DrawerLayoutProps {
   state: NavigationState;
@@ -36,10 +37,13 @@ export function DrawerLayout({ state, dispatch, children }: DrawerLayoutProps) {
   function go({ name, params }: Destination): void {
     const home = state.routes.slice(0, 1);
     const routes = name === home[0]?.name ? home : [...home, { key: '', name, params }];
+    const shown = state.routes[state.index];
+    const stays = shown?.name === name && JSON.stringify(shown.params) === JSON.stringify(params);
+    const history = stays ? state.history : trailToSection(state);
     close();
     // The stack keeps its own key, or a browser would overwrite its history entry. An empty
     // route key is filled in.
-    dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+    dispatch(CommonActions.reset({ ...state, history, routes, index: routes.length - 1 }));
   }
 
   return (

@@ -19,6 +19,7 @@ import { DrawerLayout } from './DrawerLayout';
 import { destinationOf, linkingFor, stackUpTo } from './links';
 import { routesFor, type Audience } from './routeTable';
 import { ScreenSetting } from './ScreenSetting';
+import { keepingTrail } from './trail';
 import type { RouteName } from './types';
 
 export interface ScreenStackProps {
@@ -96,6 +97,7 @@ export function ScreenStack({
             screenOptions={{ headerShown: false }}
             layout={signedIn ? withDrawer : undefined}
             screenLayout={withSetting}
+            UNSTABLE_router={keepingTrail}
           >
             {Object.entries(routes).map(([name, { screen, kind }]) => (
               <Stack.Screen

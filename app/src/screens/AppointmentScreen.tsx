@@ -24,7 +24,12 @@ import {
   useCreateEventMutation,
   useEventQuery,
 } from '@store/api/schedule.api';
-import { appointmentFormSchema, appointmentValues, toAppointment } from '@utils/schedule-forms';
+import {
+  appointmentFormSchema,
+  appointmentValues,
+  movedEnd,
+  toAppointment,
+} from '@utils/schedule-forms';
 
 function AppointmentForm({ date, event }: { date: string; event?: CalendarEvent }) {
   const t = useT();
@@ -49,7 +54,17 @@ function AppointmentForm({ date, event }: { date: string; event?: CalendarEvent 
   );
   const allDay = useField(form, 'allDay').value;
   const days = { start: useField(form, 'start'), end: useField(form, 'end') };
-  const times = { startTime: useField(form, 'startTime'), endTime: useField(form, 'endTime') };
+  const startTime = useField(form, 'startTime');
+  const endTime = useField(form, 'endTime');
+
+  function moveStart(time: string): void {
+    const from = { date: days.start.value, time: startTime.value };
+    const end = movedEnd(from, { ...from, time }, { date: days.end.value, time: endTime.value });
+    startTime.onChange(time);
+    days.end.onChange(end.date);
+    endTime.onChange(end.time);
+  }
+  const times = { startTime: { ...startTime, onChange: moveStart }, endTime };
 
   return (
     <FormFrame title={t(event ? 'calendar.edit' : 'calendar.add')} form={form}>

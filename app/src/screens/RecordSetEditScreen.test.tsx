@@ -81,3 +81,21 @@ test('an empty set is deleted', async () => {
   await button('Create');
   expect(await setsOf(server.admin)).toEqual([]);
 });
+
+test('a stale design takes in the other change, keeps what was typed and can be saved', async () => {
+  const { server, user } = await openDesign(1);
+  await user.paste(screen.getByLabelText('Category'), 'Accounts');
+  await user.paste(screen.getByDisplayValue('Amount'), 'Total');
+  const [{ id, fields }] = await setsOf(server.admin);
+  const theirs = { name: 'Bills', fields: [...fields, { label: 'Payer', type: 'text' }] };
+  await ok(server.admin.patch(`/record-sets/${id}`, theirs));
+
+  await user.press(await button('Save'));
+  await screen.findByText(/Someone changed this record set/);
+  await screen.findByDisplayValue('Payer');
+  await user.press(await button('Save'));
+  await screen.findByText('7 fields · 1 entry');
+  const [saved] = await setsOf(server.admin);
+  expect(saved).toMatchObject({ name: 'Bills', category: 'Accounts' });
+  expect(saved.fields[1]).toMatchObject({ key: 'amount', label: 'Total' });
+});

@@ -59,3 +59,17 @@ test('saving a built-in role in German leaves its name translatable', async () =
     expect.objectContaining({ name: 'Member', managesFiles: true }),
   );
 });
+
+test('saving a role does not reopen a set that was closed to it meanwhile', async () => {
+  const { user, server } = await renderApp({ path: 'role/member' });
+  await screen.findByLabelText('Name');
+  await pick(user, 'Every record set', 'Read and write');
+  const access = [{ roleId: 'member', canRead: false, canWrite: false }];
+  const staff = await ok(server.admin.post('/record-sets', { name: 'Staff', access }));
+  await press(user, 'Save');
+  await gone('Edit role');
+  expect((await roles(server)).find(({ id }) => id === 'member').permissions).toEqual([
+    { recordSetId: staff.id, canRead: false, canWrite: false },
+    { recordSetId: '*', canRead: true, canWrite: true },
+  ]);
+});

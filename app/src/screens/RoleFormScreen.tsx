@@ -1,6 +1,5 @@
 import {
   Button,
-  FailureView,
   FormFrame,
   FormSwitch,
   FormText,
@@ -12,7 +11,15 @@ import {
   useSchemaForm,
 } from '@components';
 import { SetRights } from '@components/accounts/SetRights';
-import { ANY_RECORD_SET, newRoleSchema, type NewRole, type Role } from '@ecm/core/accounts';
+import {
+  ANY_RECORD_SET,
+  newRoleSchema,
+  type NewRole,
+  type Role,
+  type RoleChange,
+  withEditedLines,
+} from '@ecm/core/accounts';
+import { useEdited } from '@hooks/useEdited';
 import { useOffline } from '@hooks/useOffline';
 import { useRoleName } from '@hooks/useRoleName';
 import { useT } from '@i18n';
@@ -44,10 +51,30 @@ function RoleForm({ role, onDone }: { role?: Role; onDone: () => void }) {
   const [deleteRole] = useDeleteRoleMutation();
 
   const [initial] = useState<NewRole>(role ? { ...role, name: roleName(role) } : BLANK);
+  const roles = useRolesQuery();
+
+  /**
+   * Only what was edited, so a save undoes no newer change, such as a set that was closed to the
+   * role since, and does not fix a built-in name in one language.
+   */
+  async function editsTo(
+    saved: Role,
+    { permissions: lines, ...values }: NewRole,
+  ): Promise<RoleChange> {
+    const current = (await roles.refetch().unwrap()).find(({ id }) => id === saved.id) ?? saved;
+    const edited = Object.entries(values).filter(
+      ([key, value]) => value !== initial[key as keyof NewRole],
+    );
+    return {
+      ...Object.fromEntries(edited),
+      permissions: withEditedLines(initial.permissions, lines, current.permissions),
+    };
+  }
+
   const form = useSchemaForm(newRoleSchema, initial, async values => {
-    // Saving a built-in name's translation would fix it in one language for everyone.
-    const name = values.name === initial.name ? undefined : values.name;
-    await (role ? changeRole({ id: role.id, ...values, name }) : createRole(values)).unwrap();
+    await (
+      role ? changeRole({ id: role.id, ...(await editsTo(role, values)) }) : createRole(values)
+    ).unwrap();
     onDone();
   });
   const isAdmin = useField(form, 'isAdmin').value;
@@ -109,19 +136,10 @@ function RoleForm({ role, onDone }: { role?: Role; onDone: () => void }) {
 export function RoleFormScreen({ navigation, route }: ScreenProps<'RoleForm'>) {
   const t = useT();
   const query = useRolesQuery();
-  const roleId = route.params?.roleId;
-  const found = query.data?.find(({ id }) => id === roleId);
-  // The form stays while its role is being deleted.
-  const [role, setRole] = useState(found);
-  if (found && !role) {
-    setRole(found);
-  }
-  if (roleId && !role) {
-    return (
-      <PageFrame title={t('roles.edit')} query={query}>
-        <FailureView error={{ code: 'not_found' }} />
-      </PageFrame>
-    );
-  }
-  return <RoleForm role={role} onDone={navigation.goBack} />;
+  const { item, waiting } = useEdited(route.params?.roleId, query, query.data);
+  return waiting ? (
+    <PageFrame title={t('roles.edit')} query={waiting} />
+  ) : (
+    <RoleForm role={item} onDone={navigation.goBack} />
+  );
 }

@@ -32,6 +32,14 @@ export function TimeScreen({ navigation }: ScreenProps<'Time'>) {
           />
         )}
       </Section>
+      <Card flush>
+        <MenuRow
+          icon="beach"
+          tone="success"
+          label={t('vacation.title')}
+          onPress={() => navigation.navigate('Vacation')}
+        />
+      </Card>
       {isAdmin && (
         <Card flush>
           <MenuRow

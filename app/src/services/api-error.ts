@@ -61,3 +61,6 @@ export function errorOfReply(status: number, body: unknown): ApiError {
     status,
   };
 }
+
+/** Whether a save was refused because someone else had saved first. */
+export const isConflict = (error: unknown): boolean => toApiError(error).code === 'stale_version';

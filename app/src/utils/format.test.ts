@@ -14,6 +14,17 @@ test("an instant shows in the store's zone, and a plain date never shifts", asyn
   expect(format.time('18:05')).toBe('6:05 PM');
 });
 
+test.each([
+  ['en_US', 'Mar 2, 2026, 2:30 PM'],
+  ['en-GB', '2 Mar 2026, 14:30'],
+  ['en-AU', '2 Mar 2026, 2:30 PM'],
+  ['de_DE', '2 Mar 2026, 14:30'],
+  ['nl', '2 Mar 2026, 14:30'],
+])('English dates on a device set to %s read %s', (tag, text) => {
+  const region = { timeZone: 'Europe/Berlin', currency: 'EUR' };
+  expect(createFormat('en', translate, region, [tag]).dateTime('2026-03-02T13:30:00Z')).toBe(text);
+});
+
 test('German has its own months, clock and decimal comma', async () => {
   const format = await formatIn('de');
   expect(format.dateTime('2026-03-02T13:30:00Z')).toBe('2. März 2026, 14:30');

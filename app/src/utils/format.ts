@@ -1,6 +1,7 @@
 import type { Language } from '@ecm/core/common';
 import type { Translate } from '@i18n';
 import moment from 'moment-timezone';
+import { dateLocale } from './date-locale';
 
 export interface Region {
   timeZone: string;
@@ -8,6 +9,8 @@ export interface Region {
 }
 
 export interface Format extends Region {
+  /** Of dates and times, such as `de` or `en-GB`. */
+  locale: string;
   /** Takes a plain date, which never shifts, or an instant. So do `longDay` and `month`. */
   day(value: string): string;
   longDay(value: string): string;
@@ -24,12 +27,18 @@ export interface Format extends Region {
 
 const KILOBYTE = 1024;
 
-export function createFormat(language: Language, t: Translate, region: Region): Format {
+export function createFormat(
+  language: Language,
+  t: Translate,
+  region: Region,
+  deviceTags: readonly string[] = [],
+): Format {
+  const locale = dateLocale(language, deviceTags);
   const at = (value: string) =>
     (value.includes('T')
       ? moment.tz(value, region.timeZone)
       : moment.utc(value, ['YYYY-MM-DD', 'YYYY-MM', 'HH:mm'], true)
-    ).locale(language);
+    ).locale(locale);
   const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 15 });
   const sizes = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
   const amounts = new Intl.NumberFormat(language, {
@@ -42,6 +51,7 @@ export function createFormat(language: Language, t: Translate, region: Region): 
 
   return {
     ...region,
+    locale,
     day: value => at(value).format('ll'),
     longDay: value => at(value).format('dddd, LL'),
     month: value => at(value).format('MMMM YYYY'),

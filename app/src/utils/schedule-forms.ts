@@ -47,6 +47,22 @@ export const appointmentFormSchema = z.discriminatedUnion('allDay', [
   }),
 ]);
 
+interface WallTime {
+  date: string;
+  time: string;
+}
+
+/** Where an end goes when its start moves, so that the length on the wall clock stays. */
+export function movedEnd(from: WallTime, to: WallTime, end: WallTime): WallTime {
+  const at = ({ date, time }: WallTime): number => Date.parse(`${date}T${time}:00Z`);
+  const moved = at(end) + at(to) - at(from);
+  if (Number.isNaN(moved) || at(end) <= at(from)) {
+    return end;
+  }
+  const instant = new Date(moved).toISOString();
+  return { date: instant.slice(0, 10), time: instant.slice(11, 16) };
+}
+
 export function appointmentValues(zone: Zone, date: string, event?: CalendarEvent) {
   const timed = event && !event.allDay;
   return {

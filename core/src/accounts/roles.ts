@@ -55,6 +55,21 @@ export const canWriteSet = (role: SetRights, recordSetId: string): boolean =>
 export const canReadSet = (role: SetRights, recordSetId: string): boolean =>
   role.isAdmin || lineFor(role, recordSetId)?.canRead === true;
 
+/** The `current` lines with those that an editor added, changed or dropped since `opened`. */
+export function withEditedLines(
+  opened: Permission[],
+  edited: Permission[],
+  current: Permission[],
+): Permission[] {
+  const rightsIn = (lines: Permission[], id: string): string => {
+    const line = lines.find(({ recordSetId }) => recordSetId === id);
+    return `${line?.canRead} ${line?.canWrite}`;
+  };
+  const isEdited = ({ recordSetId }: Permission): boolean =>
+    rightsIn(opened, recordSetId) !== rightsIn(edited, recordSetId);
+  return [...current.filter(line => !isEdited(line)), ...edited.filter(isEdited)];
+}
+
 /** One line for each set, the last one given, where writing implies reading. */
 export const tidyPermissions = (lines: Permission[]): Permission[] =>
   [...new Map(lines.map(line => [line.recordSetId, line])).values()].map(line => ({

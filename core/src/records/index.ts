@@ -2,6 +2,7 @@ export * from './design';
 export * from './entry-draft';
 export * from './fields';
 export * from './items';
+export * from './merge-design';
 export * from './problems';
 export * from './record-sets';
 export * from './templates';

@@ -2,6 +2,7 @@ export * from './dates';
 export * from './events';
 export * from './problems';
 export * from './shift-plan';
+export * from './shift-rules';
 export * from './shifts';
 export * from './spans';
 export * from './time-entries';

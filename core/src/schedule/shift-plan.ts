@@ -1,45 +1,8 @@
-import { HOUR_MS } from '../common';
 import { addDays, DAYS_IN_WEEK, weekFrom, type Zone } from './dates';
-import type { CalendarEvent } from './events';
+import { staffSlots } from './roster';
+import { commitmentsOf, type Booking } from './shift-rules';
 import { endsNextDay, type ShiftTemplate } from './shifts';
-import { overlaps, spanOf, type Period, type Span } from './spans';
-
-export const REST_HOURS = 11;
-
-/** A stored event, as far as planning looks at it. */
-export type Booking = Pick<
-  CalendarEvent,
-  'type' | 'status' | 'title' | 'start' | 'end' | 'assigneeIds'
-> & { templateId: string | null };
-
-/** What keeps one person from taking a shift. */
-export interface Commitments {
-  shifts: Span[];
-  vacations: Span[];
-}
-
-export function commitmentsOf(userId: string, bookings: Booking[], zone: Zone): Commitments {
-  const own = bookings.filter(booking => booking.assigneeIds.includes(userId));
-  const toSpan = (booking: Booking): Span => spanOf(booking, zone);
-  return {
-    shifts: own.filter(({ type }) => type === 'shift').map(toSpan),
-    vacations: own.filter(({ status }) => status === 'approved').map(toSpan),
-  };
-}
-
-export type Obstacle = 'shift_on_vacation' | 'shift_overlap' | 'shift_rest';
-
-export function obstacleTo(shift: Span, { shifts, vacations }: Commitments): Obstacle | undefined {
-  if (vacations.some(vacation => overlaps(vacation, shift))) {
-    return 'shift_on_vacation';
-  }
-  if (shifts.some(other => overlaps(other, shift))) {
-    return 'shift_overlap';
-  }
-  const rest = REST_HOURS * HOUR_MS;
-  const withRest = { start: shift.start - rest, end: shift.end + rest };
-  return shifts.some(other => overlaps(other, withRest)) ? 'shift_rest' : undefined;
-}
+import { spanOf, type Period, type Span } from './spans';
 
 export const weekPeriod = (weekStart: string): Period => ({
   start: weekStart,
@@ -61,7 +24,9 @@ export interface WeekInput {
 }
 
 export interface Slot extends Span {
-  templateId: string;
+  /** Set for a shift that stays and has nobody. */
+  shiftId?: string;
+  templateId: string | null;
   title: string;
   /** Missing for an open slot. */
   userId?: string;
@@ -77,26 +42,37 @@ function shiftSpan(template: ShiftTemplate, date: string, zone: Zone): Span {
   return { start, end: end > start ? end : start + onTheClock };
 }
 
-/** The slots that the templates ask for beyond the shifts that stay, earliest first. */
+/** The open shifts that stay, and the slots that the templates ask for beyond those that stay. */
 function neededSlots({ weekStart, zone, templates, bookings }: WeekInput): Slot[] {
-  const slots = weekFrom(weekStart).flatMap((date, weekday) => {
+  const slots = weekFrom(weekStart).flatMap((date, weekday): Slot[] => {
     const day = spanOf({ start: date, end: date }, zone);
     const staying = bookings.filter(
       ({ type, start }) => type === 'shift' && beginsIn(Date.parse(start), day),
     );
-    return templates.flatMap(template => {
+    const missing = templates.flatMap(template => {
       const { id, name, staffPerWeekday } = template;
       const covered = staying.filter(({ templateId, title }) =>
         templateId === null ? title === name : templateId === id,
       );
       const slot = { templateId: id, title: name, ...shiftSpan(template, date, zone) };
-      return Array.from({ length: (staffPerWeekday[weekday] ?? 0) - covered.length }, () => slot);
+      return Array.from({ length: (staffPerWeekday[weekday] ?? 0) - covered.length }, () => ({
+        ...slot,
+      }));
     });
+    const open = staying
+      .filter(shift => shift.assigneeIds.length === 0)
+      .map(({ id, templateId, title, ...period }) => ({
+        shiftId: id,
+        templateId,
+        title,
+        ...spanOf(period, zone),
+      }));
+    return [...open, ...missing];
   });
   return slots.sort((a, b) => a.start - b.start);
 }
 
-/** Gives each slot to the person with the fewest hours that week among those who can take it. */
+/** The week's slots, earliest first, each with the person who takes it. */
 export function planWeek(input: WeekInput): Slot[] {
   const { weekStart, zone, userIds, bookings } = input;
   const week = spanOf(weekPeriod(weekStart), zone);
@@ -108,17 +84,7 @@ export function planWeek(input: WeekInput): Slot[] {
     return { userId, load, ...commitments };
   });
 
-  return neededSlots(input).map(slot => {
-    let chosen: (typeof people)[number] | undefined;
-    for (const person of people) {
-      if (person.load < (chosen?.load ?? Infinity) && !obstacleTo(slot, person)) {
-        chosen = person;
-      }
-    }
-    if (chosen) {
-      chosen.shifts.push(slot);
-      chosen.load += slot.end - slot.start;
-    }
-    return { ...slot, userId: chosen?.userId };
-  });
+  const slots = neededSlots(input);
+  const holders = staffSlots(slots, people);
+  return slots.map(slot => ({ ...slot, userId: holders.get(slot)?.userId }));
 }

@@ -1,4 +1,4 @@
-import { useFormat, useLanguage, useT } from '@i18n';
+import { useFormat, useT } from '@i18n';
 import { DatePicker } from '@platform/DatePicker';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@components/buttons/IconButton';
@@ -25,7 +25,7 @@ function PickerField({
   ...picker
 }: DayFieldProps & { mode: keyof typeof MODES }) {
   const t = useT();
-  const language = useLanguage();
+
   const format = useFormat();
   const field = useFieldStyles();
   const { value, onChange, disabled } = picker;
@@ -37,7 +37,7 @@ function PickerField({
           <DatePicker
             {...picker}
             mode={mode}
-            language={language}
+            language={format.locale}
             label={spokenLabel(label, error)}
             style={[
               field.box,

@@ -51,11 +51,12 @@ function MoneyInput(props: ValueInputProps) {
 function DateInput(props: ValueInputProps) {
   const t = useT();
   const language = useLanguage();
+  const { locale } = useFormat();
   const { field, value, onChange } = props;
   const calendar = (
     <CalendarButton
       label={t('entry.pickDate', { name: field.label })}
-      language={language}
+      language={locale}
       value={String(parseTyped(field, value, language).value ?? '')}
       onChange={day => onChange(toTyped(field, day || undefined, language))}
     >

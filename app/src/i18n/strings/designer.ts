@@ -8,6 +8,12 @@ export const designerStrings = {
     'Modifier le registre',
     'Editar conjunto de registros',
   ],
+  conflict: [
+    'Someone changed this record set in the meantime. The form now shows their changes and yours. Check it and save again.',
+    'Jemand hat diesen Datenbestand inzwischen geändert. Das Formular zeigt jetzt diese Änderungen und Ihre. Prüfen Sie es und speichern Sie erneut.',
+    'Quelqu’un a modifié ce registre entre-temps. Le formulaire réunit ses modifications et les vôtres. Vérifiez-le et enregistrez à nouveau.',
+    'Alguien ha cambiado este conjunto de registros mientras tanto. El formulario reúne esos cambios y los suyos. Revíselo y guarde de nuevo.',
+  ],
   emptyHint: [
     'Start from a template such as invoices, or define your own fields.',
     'Beginnen Sie mit einer Vorlage wie Rechnungen oder legen Sie eigene Felder fest.',

@@ -57,6 +57,18 @@ export const shiftStrings = {
     'Les modifications des brouillons sont perdues. Les services publiés restent.',
     'Se pierden los cambios en los borradores. Los turnos publicados se conservan.',
   ],
+  staffOpen: [
+    'Staff the open shifts?',
+    'Offene Schichten besetzen?',
+    'Pourvoir les services vacants ?',
+    '¿Cubrir los turnos libres?',
+  ],
+  staffOpenHint: [
+    'A published shift that is open goes to someone who is free. Everyone sees that at once.',
+    'Eine veröffentlichte offene Schicht erhält eine freie Person. Alle sehen das sofort.',
+    'Un service publié et vacant est attribué à une personne disponible. Tout le monde le voit aussitôt.',
+    'Un turno publicado y libre se asigna a una persona disponible. Todos lo ven de inmediato.',
+  ],
   nothingToAdd: [
     'The templates ask for no further shifts this week.',
     'Die Vorlagen sehen für diese Woche keine weiteren Schichten vor.',

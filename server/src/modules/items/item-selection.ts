@@ -15,6 +15,8 @@ export interface SelectionShape {
   words: number;
   /** How many of the words, from the first, the search index is asked for. */
   lookedUp: number;
+  /** Whether `values.excluded` lists entries to leave out. */
+  excludes?: boolean;
 }
 
 /** Which entries of a set a list shows. */
@@ -55,6 +57,11 @@ export function selectionOf(
   };
 }
 
+export const without = ({ shape, values }: Selection, numbers: number[]): Selection => ({
+  shape: { ...shape, excludes: true },
+  values: { ...values, excluded: JSON.stringify(numbers) },
+});
+
 const allOf = (conditions: Sql[]): Sql => sql.join([sql`true`, ...conditions], sql` and `);
 
 const indexes = (from: number, to: number): number[] =>
@@ -70,6 +77,17 @@ const hasWords = ({ dialect, words }: SelectionShape, values: Slots, from: numbe
     ),
   );
 
+function notExcluded(no: Sql, { dialect, excludes }: SelectionShape, { excluded }: Slots): Sql[] {
+  if (!excludes) {
+    return [];
+  }
+  return [
+    dialect === 'sqlite'
+      ? sql`${no} not in (select value from json_each(${excluded}))`
+      : sql`${no} not in (select value::bigint from json_array_elements_text(${excluded}::json))`,
+  ];
+}
+
 /** Tests the entry numbered `no`, leaving out the first filters and words that it is known to meet. */
 function conditionsOn(
   no: Sql,
@@ -82,7 +100,11 @@ function conditionsOn(
       sql`exists (select 1 from "itemKeys" where ${hasOption(values, index)} and "itemNo" = ${no})`,
   );
   const words = sql`exists (select 1 from items where "no" = ${no} and ${hasWords(shape, values, met.words)})`;
-  return allOf(met.words < shape.words ? [...options, words] : options);
+  return allOf([
+    ...notExcluded(no, shape, values),
+    ...options,
+    ...(met.words < shape.words ? [words] : []),
+  ]);
 }
 
 /** Tests a row of `itemKeys`, known as `source`, whose entry meets the first `met` filters. */
@@ -108,9 +130,15 @@ export function matches(shape: SelectionShape, values: Slots): Sql {
   }
   if (shape.filters > 0) {
     return sql`select "itemNo" as "no" from "itemKeys" as source where ${hasOption(values, 0)}
-      and ${conditionsOnKey(shape, values, 1)}`;
+      and ${inSet(sql`"itemNo"`, values)} and ${conditionsOnKey(shape, values, 1)}`;
   }
-  return sql`select "no" from items where ${inSet(sql`"no"`, values)} and ${hasWords(shape, values, 0)}`;
+  const no = sql`"no"`;
+  const conditions = [
+    inSet(no, values),
+    hasWords(shape, values, 0),
+    ...notExcluded(no, shape, values),
+  ];
+  return sql`select ${no} from items where ${allOf(conditions)}`;
 }
 
 const selectCount = preparedShapes((db, shape: SelectionShape, values) =>
@@ -118,6 +146,20 @@ const selectCount = preparedShapes((db, shape: SelectionShape, values) =>
     .selectFrom(sql`(${matches(shape, values)})`.as('found'))
     .select(({ fn }) => fn.countAll<number>().as('count')),
 );
+
+const selectValues = preparedShapes((db, shape: SelectionShape, values) =>
+  db
+    .selectFrom('items')
+    .select(['no', 'data'])
+    .where(sql<boolean>`"no" in (${matches(shape, values)})`),
+);
+
+/** The stored values of the selected entries whose numbers lie above `after` and below `before`. */
+export const valuesOfMatches = (
+  db: Db,
+  { shape, values }: Selection,
+  range: { after: number; before: number },
+): Promise<Array<{ no: number; data: string }>> => selectValues(db, shape, { ...values, ...range });
 
 export const countMatches = async (db: Db, { shape, values }: Selection): Promise<number> =>
   (await selectCount(db, shape, values))[0]?.count ?? 0;

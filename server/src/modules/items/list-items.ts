@@ -17,7 +17,7 @@ import {
 import { readOption, type Option } from './item-keys';
 import type { StoredItem } from './items.repository';
 import { toRecordItems } from './present-items';
-import { refreshSearch } from './refresh-search';
+import { withoutStaleMatches } from './stale-matches';
 
 /** Up to this many entries, reading each one's text is quicker than asking the search index. */
 const FEW = 500;
@@ -63,8 +63,9 @@ async function select(
   const rarestFirst = await Promise.all(filters.map(filter => readOption(db, filter)));
   rarestFirst.sort((a, b) => a.count - b.count);
   const fewest = rarestFirst[0]?.count ?? set.itemCount;
+  const selection = selectionOf(dialect, set, rarestFirst, words, fewest > FEW);
   return {
-    selection: selectionOf(dialect, set, rarestFirst, words, fewest > FEW),
+    selection: await withoutStaleMatches(db, set, selection, words),
     total: filters.length <= 1 && words.length === 0 ? fewest : undefined,
   };
 }
@@ -99,13 +100,11 @@ export async function listItems(
   recordSetId: string,
   { page, search = '', sort, filter }: ItemQuery,
 ): Promise<Page<RecordItem>> {
-  const { context, db, actor } = caller;
+  const { db, actor } = caller;
   const set = await requireSet(db, actor, recordSetId, 'read');
   const order = sort ? orderOf(set, sort) : undefined;
   const words = searchWords(search);
-  if (words.length > 0) {
-    await refreshSearch(context, set);
-  }
+
   const { selection, total: known } = await select(caller, set, filtersOf(set, filter), words);
   const offset = pageOffset(page);
 

@@ -10,7 +10,7 @@ import {
 } from '../record-sets/record-sets.repository';
 
 /** Entries for each write: few enough that other requests are served in between. */
-const BATCH = 500;
+const BATCH = 100;
 
 /** One statement for all, since SQLite's search index writes itself out after each statement. */
 async function updateSearchTexts(

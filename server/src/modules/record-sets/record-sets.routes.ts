@@ -57,7 +57,7 @@ export const recordSetRoutes = [
     },
     async ({ context, write, params, body }) => {
       const set = await write(trx => changeSet(trx, params.id, body));
-      // The reply does not wait for this. A search does, and takes it up again if it fails here.
+      // Nothing waits for this: searches are right without it, only slower.
       refreshSearch(context, set).catch(err => context.log.warn({ err }));
       return toRecordSet(set);
     },

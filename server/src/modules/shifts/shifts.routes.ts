@@ -70,7 +70,8 @@ export const shiftRoutes = [
     {
       ...weekCall,
       name: 'generateShifts',
-      summary: "Replace a week's draft shifts from the templates, and list all of its shifts",
+      summary:
+        "Replace a week's draft shifts from the templates, staff its open ones, and list all of its shifts",
       path: '/shifts/generate',
     },
     ({ write, body }) =>

@@ -66,6 +66,16 @@ describe('generating a week', () => {
     }
   });
 
+  it('staffs a published shift that a vacation has reopened', async () => {
+    const { admin, addUser, template, generate, publish, approve } = await planner();
+    await addUser('member', 'Clerk');
+    await template('Day', '08:00', '16:00', MONDAY);
+    await generate();
+    const [{ id }] = await publish();
+    expect(staff((await approve(admin, WEEK)).reopenedShifts)).toEqual(['open']);
+    expect(await generate()).toMatchObject([{ id, status: 'published', assigneeNames: ['Clerk'] }]);
+  });
+
   it('replaces drafts, keeps published shifts and counts their hours', async () => {
     const { admin, addUser, template, generate, publish } = await planner();
     await addUser('member', 'Clerk');

@@ -34,7 +34,7 @@ async function shiftsOfWeek(db: Db, actor: Actor, week: Span): Promise<CalendarE
   return shifts.map(await eventView(db, actor));
 }
 
-/** Replaces the week's drafts, and returns all of its shifts. */
+/** Replaces the week's drafts, staffs its published shifts that are open, and returns all its shifts. */
 export async function generateWeek(
   trx: Db,
   actor: Actor,
@@ -50,18 +50,25 @@ export async function generateWeek(
     userIds: await activeUserIds(trx),
     bookings: await loadEvents(trx, bookingsAround(trx, week)),
   });
-  const drafts = slots.map(({ templateId, title, start, end, userId }): StoredEvent => ({
-    id: randomUUID(),
-    type: 'shift',
-    status: 'draft',
-    title,
-    note: null,
-    start: instant(start),
-    end: instant(end),
-    ownerId: actor.userId,
-    templateId,
-    assigneeIds: userId ? [userId] : [],
-  }));
+  for (const { shiftId, userId } of slots) {
+    if (shiftId && userId) {
+      await trx.insertInto('eventAssignees').values({ eventId: shiftId, userId }).execute();
+    }
+  }
+  const drafts = slots
+    .filter(slot => !slot.shiftId)
+    .map(({ templateId, title, start, end, userId }): StoredEvent => ({
+      id: randomUUID(),
+      type: 'shift',
+      status: 'draft',
+      title,
+      note: null,
+      start: instant(start),
+      end: instant(end),
+      ownerId: actor.userId,
+      templateId,
+      assigneeIds: userId ? [userId] : [],
+    }));
   await insertEvents(trx, drafts);
   return shiftsOfWeek(trx, actor, week);
 }
