@@ -18,18 +18,40 @@ const refuse = (): never => {
   throw new Error('Transactions go through Database.write, and results are not streamed.');
 };
 
+type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+function prepare(handle: Sqlite.Database, text: string): Run {
+  const statement = handle.prepare<[readonly unknown[]], unknown[]>(text);
+  if (!statement.reader) {
+    return parameters => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+  }
+  // JavaScript builds objects from arrays more than twice as fast as the binding builds them.
+  const names = statement
+    .raw()
+    .columns()
+    .map(column => column.name);
+  const toRow = (values: unknown[]): object => {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  return parameters => ({ rows: statement.all(parameters).map(toRow) });
+}
+
 /** Kysely's own driver prepares every statement anew and queues readers behind a lock. */
 function cachingDriver(handle: Sqlite.Database): Driver {
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, Run>({
     max: 500,
-    memoMethod: text => handle.prepare(text),
+    memoMethod: text => prepare(handle, text),
   });
   const connection: DatabaseConnection = {
     async executeQuery<R>({ sql, parameters }: CompiledQuery): Promise<QueryResult<R>> {
-      const statement = statements.get(sql) ?? statements.memo(sql);
-      return statement.reader
-        ? { rows: statement.all(parameters) as R[] }
-        : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+      // The column names of a statement that is kept would be wrong after a migration.
+      if (sql.startsWith('alter table')) {
+        statements.clear();
+      }
+      const run = statements.get(sql) ?? statements.memo(sql);
+      return run(parameters) as QueryResult<R>;
     },
     streamQuery: refuse,
   };
