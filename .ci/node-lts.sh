@@ -19,7 +19,8 @@ on_node_lts() {
     # conda-forge's Node keeps libuv's headers in its prefix, not among its own.
     CPATH=$prefix/include LIBRARY_PATH=$prefix/lib npm_config_nodedir=$prefix \
       node "$prefix/lib/node_modules/npm/node_modules/node-gyp/bin/node-gyp.js" rebuild \
-      --release --jobs 2 --loglevel error --directory "$module" >/dev/null
+      --release --jobs 2 --loglevel error --directory "$module" >"$WORK/gyp.log" 2>&1 ||
+      { tail -n 40 "$WORK/gyp.log" && return 1; }
     cp "$module/build/Release/better_sqlite3.node" "$built"
   fi
   cp "$built" "$module/build/Release/better_sqlite3.node"

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { PRODUCT_VERSION } from '@ecm/core/common';
 import { program } from 'commander';

@@ -6,11 +6,11 @@ import { listKeys } from '../testing/upload';
 import { openStorage } from './open';
 import { readS3Address } from './s3-address';
 
-/** Answers every request with one status, which a test can change. */
+/** Answers every request with one status, after those in `first`. A test can change both. */
 async function startBucket(status) {
-  const bucket = { status, location: '' };
+  const bucket = { status, first: [], location: '' };
   const server = createServer((request, reply) =>
-    request.resume().on('end', () => reply.writeHead(bucket.status).end()),
+    request.resume().on('end', () => reply.writeHead(bucket.first.shift() ?? bucket.status).end()),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const stop = () => void server.close().closeAllConnections();
@@ -44,6 +44,13 @@ it('takes the standard variables, and refuses to go without credentials', () => 
 it('says at the start that the key is refused', async () => {
   const { location } = await startBucket(403);
   await expect(openStorage(location)).rejects.toThrow('"papers" cannot be used: it answered 403');
+});
+
+it('starts when another process makes the bucket first', async () => {
+  const bucket = await startBucket(200);
+  bucket.first = [404, 409];
+  await openStorage(bucket.location);
+  expect(bucket.first).toEqual([]);
 });
 
 it('reports a full bucket, and one that is away', async () => {

@@ -14,6 +14,8 @@ import type { Storage } from './storage';
 
 const FULL = /^(QuotaExceeded|XMinioStorageFull|XMinioAdminBucketQuotaExceeded)$/;
 
+const ANSWER_MS = 8 * SECOND_MS;
+
 /** The default of 50 sockets would let slow downloads hold up everything else. */
 const AGENT = { maxSockets: Infinity };
 
@@ -42,6 +44,13 @@ const connect = ({ region, endpoint, credentials }: S3Address): S3 =>
       httpsAgent: AGENT,
     },
   });
+
+/** Ends a call with no payload that gets no answer, before the app gives up on its request. */
+function promptly<T>(call: (options: { abortSignal: AbortSignal }) => Promise<T>): Promise<T> {
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), ANSWER_MS);
+  return call({ abortSignal: deadline.signal }).finally(() => clearTimeout(timer));
+}
 
 /** A body goes at the pace of whoever downloads it, so it may rest far longer than a request. */
 const patient = (body: IncomingMessage): Readable =>
@@ -73,11 +82,14 @@ async function spooled(
 }
 
 async function requireBucket(client: S3, Bucket: string): Promise<void> {
+  // Another process that starts at the same moment may be quicker.
+  const create = () =>
+    client
+      .createBucket({ Bucket })
+      .catch(error => client.headBucket({ Bucket }).catch(() => Promise.reject(error)));
   await client
     .headBucket({ Bucket })
-    .catch((error: Error) =>
-      error.name === 'NotFound' ? client.createBucket({ Bucket }) : Promise.reject(error),
-    )
+    .catch((error: Error) => (error.name === 'NotFound' ? create() : Promise.reject(error)))
     .catch((error: S3ServiceException) => {
       const status = error.$metadata?.httpStatusCode;
       const cause = status ? `it answered ${status}; check key, secret and region` : error.message;
@@ -87,6 +99,8 @@ async function requireBucket(client: S3, Bucket: string): Promise<void> {
 
 export async function openS3Storage(address: S3Address): Promise<Storage> {
   const { bucket: Bucket, prefix: root } = address;
+  // The notice is about later versions of the SDK, and this one is bundled.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = connect(address);
   await requireBucket(client, Bucket);
 
@@ -95,26 +109,34 @@ export async function openS3Storage(address: S3Address): Promise<Storage> {
   }
 
   const get: Storage['get'] = (key, range) =>
-    client
-      .getObject({ Bucket, Key: root + key, Range: range && `bytes=${range.start}-${range.end}` })
-      .then(
-        ({ Body }) => patient(Body as IncomingMessage),
-        error => (error.name === 'NoSuchKey' ? undefined : refuse(error)),
-      );
+    promptly(options =>
+      client.getObject(
+        { Bucket, Key: root + key, Range: range && `bytes=${range.start}-${range.end}` },
+        options,
+      ),
+    ).then(
+      ({ Body }) => patient(Body as IncomingMessage),
+      error => (error.name === 'NoSuchKey' ? undefined : refuse(error)),
+    );
 
   return {
     put: (key, source) =>
       Buffer.isBuffer(source)
         ? send(key, source, source.length)
         : spooled(source, (body, length) => send(key, body, length)),
-    touch: key => send(key, Buffer.alloc(0), 0),
+    async touch(key) {
+      const empty = { Bucket, Key: root + key, Body: Buffer.alloc(0), ContentLength: 0 };
+      await promptly(options => client.putObject(empty, options)).catch(refuse);
+    },
     get,
     async read(key) {
       const body = await get(key);
       return body && buffer(body).catch(refuse);
     },
     async delete(key) {
-      await client.deleteObject({ Bucket, Key: root + key }).catch(refuse);
+      await promptly(options => client.deleteObject({ Bucket, Key: root + key }, options)).catch(
+        refuse,
+      );
     },
     async *list(prefix) {
       try {

@@ -19,6 +19,10 @@ export async function streamZip(
   plan: ArchivePlan,
   language: Language,
 ): Promise<{ stream: Readable; size: number }> {
+  if (plan.files.length > 0) {
+    // Once the first byte is out, a storage that is away can no longer be answered with 503.
+    (await storage.get(plan.files[0].storageKey))?.destroy();
+  }
   const { ZipFile } = (await import('yazl')).default;
   const zip = new ZipFile();
   const stream = zip.outputStream as Readable;
