@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { fillDemo } from '../../scripts/demo/fill';
 import { accessFaults, cutOffTexts } from '../support/looks';
 import { signIn } from '../support/sign-in';
-import { expect, test } from '../support/test';
+import { expect, ok, test } from '../support/test';
 
 const ROUTES = join(import.meta.dirname, '../../app/src/navigation/routes');
 
@@ -64,6 +64,23 @@ test('every screen passes axe in light and dark, and cuts off no German text @bo
     await visit(page, path);
     expect.soft(new URL(page.url()).pathname, 'the address opens its screen').toBe(`/${path}`);
     await expectSound(page, pattern || 'dashboard');
+  }
+});
+
+test("so do the calendar's week and day @both", async ({ page, server }) => {
+  for (const [title, start, end] of [
+    ['Messe', '2026-03-03', '2026-03-04'],
+    ['Inventur', '2026-03-03T07:00:00Z', '2026-03-03T11:00:00Z'],
+    ['Anruf', '2026-03-03T08:00:00Z', '2026-03-03T08:15:00Z'],
+    ['Umzug', '2026-03-03T21:00:00Z', '2026-03-04T05:00:00Z'],
+  ]) {
+    await ok(server.admin.post('/events', { title, start, end }));
+  }
+  await signIn(page, server);
+  await visit(page, 'calendar?date=2026-03-03');
+  for (const name of ['Woche', 'Tag']) {
+    await page.getByRole('tab', { name }).click();
+    await expectSound(page, name);
   }
 });
 

@@ -45,3 +45,18 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     });
   });
 }
+
+test('offline, a search that was never made shows no earlier rows as its result', async ({
+  page,
+  server,
+}) => {
+  const set = await addRecordSet(server.admin);
+  await set.add({ number: 'R-1' });
+  await signIn(page, server);
+  await page.goto(set.path);
+  await expect(page.getByRole('row', { name: /R-1/ })).toBeVisible();
+  await server.stop();
+  await page.getByLabel('Search entries').fill('other');
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await expect(page.getByRole('row', { name: /R-1/ })).toBeHidden();
+});

@@ -1,5 +1,5 @@
 import { addRecordSet, INVOICE_FIELDS, uploaded } from '@ecm/server/testing';
-import { chooseLanguage } from '@i18n';
+import { chooseLanguage, errorText } from '@i18n';
 import { act, screen } from '@testing-library/react-native';
 import { ok, PASSWORD, renderApp, startFake } from '@testing';
 
@@ -100,4 +100,12 @@ test('a stored file is attached', async () => {
   await save();
   await button('Edit');
   expect((await stored()).values.document).toBe(file.id);
+});
+
+test('a link to the form shows a member the access message, and no form', async () => {
+  const server = await startFake();
+  const { id } = await (await addRecordSet(server.admin)).add({ number: 'R-1' });
+  await renderApp({ server, as: 'member', path: `entries/${id}/edit` });
+  expect(await screen.findByText(errorText({ code: 'forbidden' }))).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  bareAddress,
   DAY_MS,
   idSchema,
   instantSchema,
@@ -15,7 +16,7 @@ export const INVITATION_LIFETIME_MS = 7 * DAY_MS;
 
 export const typedEmailSchema = z
   .string()
-  .overwrite(text => tidyLine(text).toLowerCase())
+  .overwrite(text => bareAddress(tidyLine(text)).toLowerCase())
   .min(1)
   .max(MAX_EMAIL_LENGTH);
 export const emailSchema = typedEmailSchema.refine(isEmail, 'invalid_email');

@@ -55,3 +55,7 @@ export const MAX_EMAIL_LENGTH = 254;
 
 export const isEmail = (text: string): boolean =>
   text.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(text);
+
+/** Mail programs copy an address as "Name <address>" or as a mailto: link. */
+export const bareAddress = (line: string): string =>
+  (/<([^<>]*)>$/.exec(line)?.[1] ?? line).replace(/^mailto:/i, '');

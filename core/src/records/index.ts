@@ -6,6 +6,7 @@ export * from './merge-design';
 export * from './problems';
 export * from './record-sets';
 export * from './templates';
+export { readDate } from './typed-dates';
 export type { Outcome, StoredValue } from './types/field-kind';
 export { findOption } from './types/select';
 export { MAX_TEXT_LENGTH } from './types/text';

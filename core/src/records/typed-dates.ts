@@ -42,9 +42,17 @@ function dateOf(year: string, month: string, day: string): Outcome<string> {
   return isPlainDate(date) ? accept(date) : refuse('not_a_date');
 }
 
+/** Puts the marks into a date that was typed as digits alone: 010226, 01022026 or 20260201. */
+const withMarks = (typed: string): string =>
+  typed
+    .replace(/^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)$/, '$1-$2-$3')
+    .replace(/^(\d\d)(\d\d)(\d\d|\d{4})$/, '$1/$2/$3');
+
 /** Reads a date as people type or paste it. English has no one order, so 01/02/2026 is refused. */
 export function readDate(typed: string, language: Language): Outcome<string> {
-  const parts = (fold(typed).match(/\d+|\p{L}+/gu) ?? []).filter(part => !FILLERS.includes(part));
+  const parts = (withMarks(fold(typed)).match(/\d+|\p{L}+/gu) ?? []).filter(
+    part => !FILLERS.includes(part),
+  );
   const [first = '', second = '', third = ''] = parts;
   const isWord = (part: string): boolean => !/^\d/.test(part);
   if (parts.length !== 3) {

@@ -27,7 +27,7 @@ export interface ResultTableProps {
 
 /** The least width of a column, in design units. Spare room is shared out in proportion. */
 const WIDTHS: Record<FieldType, number> = {
-  text: 112,
+  text: 102,
   email: 150,
   number: 84,
   money: 98,

@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   card: { paddingVertical: space.gap },
   names: { paddingBottom: space.sm },
   month: { paddingLeft: 0, paddingRight: 0 },
-  legend: { justifyContent: 'center', paddingHorizontal: space.md },
+  legend: { justifyContent: 'center', paddingTop: space.sm, paddingHorizontal: space.md },
 });

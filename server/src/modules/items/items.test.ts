@@ -126,3 +126,13 @@ describe('entries', () => {
     expect(recent.map(item => item.title)).toEqual(['R-7', 'R-6', 'R-4', 'R-3', 'R-1']);
   });
 });
+
+it('finds a date as it is shown or typed', async () => {
+  const { admin } = await startServer();
+  const set = await addRecordSet(admin);
+  await set.add({ number: 'A', date: '2027-01-05' });
+  await set.add({ number: 'B', date: '2027-05-01' });
+  for (const search of ['5. Jan. 2027', 'Jan 5, 2027', '5 janv. 2027', '5.1.27', '05.01.2027']) {
+    expect((await set.list({ search })).items).toMatchObject([{ values: { number: 'A' } }]);
+  }
+});

@@ -1,6 +1,12 @@
 import { PAGE_SIZE, pageOf, pageOffset, searchWords, type Page } from '@ecm/core/common';
 import { Problem } from '@ecm/core/problems';
-import { sortKeyOf, type ItemQuery, type NumberedField, type RecordItem } from '@ecm/core/records';
+import {
+  readDate,
+  sortKeyOf,
+  type ItemQuery,
+  type NumberedField,
+  type RecordItem,
+} from '@ecm/core/records';
 import type { Db } from '../../db/database';
 import type { Caller } from '../../http/route';
 import { fieldIdOf, type StoredSet } from '../record-sets/record-sets.repository';
@@ -95,7 +101,7 @@ async function sortedPage(
   return [...rows, ...(await blankPage(db, selection, order, skipped))].slice(0, PAGE_SIZE);
 }
 
-export async function listItems(
+async function findPage(
   caller: Caller,
   recordSetId: string,
   { page, search = '', sort, filter }: ItemQuery,
@@ -119,4 +125,17 @@ export async function listItems(
     total ??= isLastPage ? offset + rows.length : await countMatches(db, selection);
   }
   return pageOf(await toRecordItems(db, actor, set, rows), total, page);
+}
+
+/** A search that finds nothing as text and reads as a date, such as "5 Jan 2027", looks for that date. */
+export async function listItems(
+  caller: Caller,
+  recordSetId: string,
+  query: ItemQuery,
+): Promise<Page<RecordItem>> {
+  const page = await findPage(caller, recordSetId, query);
+  const { search = '' } = query;
+  const date =
+    page.total === 0 && /\D/.test(search) && readDate(search, caller.actor.language).value;
+  return date ? findPage(caller, recordSetId, { ...query, search: date }) : page;
 }

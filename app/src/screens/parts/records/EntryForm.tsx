@@ -1,4 +1,4 @@
-import { FormFrame, Section, Text } from '@components';
+import { FailureView, FormFrame, Frame, Section, Text } from '@components';
 import { VALUE_INPUTS } from '@components/records/ValueInput';
 import { useValueText } from '@components/records/valueText';
 import {
@@ -9,6 +9,8 @@ import {
   type Typed,
 } from '@ecm/core/records';
 import { useEntryForm, type EntryFormState } from '@hooks/useEntryForm';
+import { useLastLoaded } from '@hooks/useLastLoaded';
+import { useMayWriteSet } from '@hooks/useMayWriteSet';
 import { useLanguage, useT } from '@i18n';
 import { UploadSummary } from '@screens/parts/uploads/UploadSummary';
 import { useController } from 'react-hook-form';
@@ -56,7 +58,7 @@ export interface EntryFormProps {
   onSaved: (saved: ItemDetail) => void;
 }
 
-export function EntryForm({ title, set, item, onSaved }: EntryFormProps) {
+function OpenForm({ title, set, item, onSaved }: EntryFormProps) {
   const t = useT();
   const entry = useEntryForm(set, item, onSaved);
   const source = useFileSource(entry.remember);
@@ -79,5 +81,17 @@ export function EntryForm({ title, set, item, onSaved }: EntryFormProps) {
       {source.hasUploaded && <UploadSummary />}
       {source.dialogs}
     </FormFrame>
+  );
+}
+
+/** Closed to a role that may only read. Once open, it stays, so a change of role loses no input. */
+export function EntryForm(props: EntryFormProps) {
+  const mayWrite = useLastLoaded(useMayWriteSet()(props.set.id) || undefined);
+  return mayWrite ? (
+    <OpenForm {...props} />
+  ) : (
+    <Frame title={props.title} subtitle={props.set.name}>
+      <FailureView error={{ code: 'forbidden' }} />
+    </Frame>
   );
 }
