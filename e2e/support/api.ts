@@ -15,6 +15,9 @@ async function encode(payload: unknown) {
   if (payload === undefined) {
     return { headers: {} };
   }
+  if (Buffer.isBuffer(payload)) {
+    return { body: payload, headers: { 'content-length': payload.length } };
+  }
   const message = payload instanceof FormData ? new Response(payload) : Response.json(payload);
   const body = Buffer.from(await message.arrayBuffer());
   return {
