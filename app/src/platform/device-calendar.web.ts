@@ -1,6 +1,6 @@
 import { toIcs } from '@utils/ics';
 import type * as phone from './device-calendar';
-import { shareText } from './share-text';
+import { shareText } from './share';
 
 export const calendarAccess: typeof phone.calendarAccess = async () => 'granted';
 

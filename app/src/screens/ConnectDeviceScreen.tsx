@@ -3,7 +3,7 @@ import { QrCode } from '@components/connect/QrCode';
 import { appLink, connectLink, isLoopback } from '@ecm/core/connect';
 import { useT } from '@i18n';
 import type { ScreenProps } from '@navigation/types';
-import { PASSING_ON, passOn } from '@platform/passOn';
+import { PASSING_ON, passOn } from '@platform/share';
 import { useAppSelector } from '@store/hooks';
 import { selectProfiles } from '@store/session.selectors';
 import { useState } from 'react';

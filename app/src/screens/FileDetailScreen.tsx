@@ -1,88 +1,92 @@
-import { Button, PageFrame, Section, ValueRow } from '@components';
-import { useDocumentFacts } from '@hooks/useDocumentFacts';
-import { useFolderTree } from '@hooks/useFolderTree';
-import { useFormat } from '@hooks/useFormat';
-import { useOffline } from '@hooks/useOffline';
-import { useShareFile } from '@hooks/useShareFile';
+import {
+  Band,
+  Button,
+  Column,
+  Frame,
+  isShowable,
+  ProgressLine,
+  QueryView,
+  Row,
+  Segments,
+  StaleNote,
+  useRefresh,
+  type QueryState,
+} from '@components';
+import { SidePanes } from '@components/documents/SidePanes';
+import type { FileItem } from '@ecm/core/files';
+import { useFileShare } from '@hooks/useFileShare';
 import { useT } from '@i18n';
 import type { ScreenProps } from '@navigation/types';
-import { Preview } from '@screens/parts/documents/Preview';
-import { useFileActions } from '@screens/parts/files/useFileActions';
+import { useNavigation } from '@react-navigation/native';
+import { FileFacts } from '@screens/parts/documents/FileFacts';
+import { FilePreview } from '@screens/parts/documents/FilePreview';
+import { useFileMenu } from '@screens/parts/documents/useFileMenu';
 import { FileLinks } from '@screens/parts/records/FileLinks';
 import { useFileQuery } from '@store/api/files.api';
+import { useWide } from '@theme';
+import { useState } from 'react';
 
-export function FileDetailScreen({ route, navigation }: ScreenProps<'FileDetail'>) {
-  const { fileId } = route.params;
+const TABS = ['preview', 'details'] as const;
+
+function OpenFile({ file, query }: { file: FileItem; query: QueryState }) {
   const t = useT();
-  const format = useFormat();
-  const disabled = useOffline();
-  const query = useFileQuery(fileId);
-  const file = query.currentData;
-  const textState = useDocumentFacts(fileId).currentData?.textState;
-  const { pathText } = useFolderTree();
-  const { share, busy } = useShareFile();
-  const { rename, move, remove, chooser } = useFileActions();
+  const isWide = useWide();
+  const navigation = useNavigation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('preview');
+  const refreshControl = useRefresh(query);
+  const share = useFileShare(file);
+  const menu = useFileMenu(file, navigation.goBack);
 
   return (
-    <PageFrame
-      title={file?.name ?? t('viewer.file')}
-      query={query}
-      footer={
-        file && (
-          <Button
-            grow
-            variant="gold"
-            icon="share-variant"
-            label={t('common.share')}
-            busy={busy}
-            disabled={disabled}
-            onPress={() => share(file)}
+    <Frame title={file.name} actions={[share.action, menu.action]}>
+      {!isWide && (
+        <Band>
+          <Segments
+            label={t('viewer.file')}
+            options={TABS.map(value => ({ value, label: t(`viewer.${value}`) }))}
+            value={tab}
+            onChange={setTab}
           />
-        )
-      }
-    >
-      {file && (
-        <>
-          <Preview file={file} share={0.55} />
-          <Section caption={t('viewer.details')}>
-            <ValueRow label={t('common.name')} value={file.name} />
-            <ValueRow label={t('viewer.folder')} value={pathText(file.folderId)} />
-            <ValueRow
-              label={t('viewer.sizeAndType')}
-              value={`${format.bytes(file.sizeBytes)} · ${file.mimeType}`}
-            />
-            <ValueRow
-              label={t('viewer.uploaded')}
-              value={`${file.uploadedByName} · ${format.dateTime(file.uploadedAt)}`}
-            />
-            {textState && <ValueRow label={t('viewer.text')} value={t(`viewer.${textState}`)} />}
-          </Section>
-          <FileLinks fileId={fileId} />
-          {file.canWrite && (
-            <>
-              <Button
-                variant="outline"
-                label={t('common.rename')}
-                disabled={disabled}
-                onPress={() => rename(file)}
-              />
-              <Button
-                variant="outline"
-                label={t('common.move')}
-                disabled={disabled}
-                onPress={() => move([file])}
-              />
-              <Button
-                variant="dangerOutline"
-                label={t('common.delete')}
-                disabled={disabled}
-                onPress={async () => (await remove([file])) && navigation.goBack()}
-              />
-            </>
-          )}
-          {chooser}
-        </>
+        </Band>
       )}
-    </PageFrame>
+      {share.progress !== undefined && (
+        <Band full>
+          <Row>
+            <Column grow>
+              <ProgressLine label={t('viewer.fetching')} share={share.progress} />
+            </Column>
+            <Button variant="plain" label={t('common.cancel')} onPress={share.cancel} />
+          </Row>
+        </Band>
+      )}
+      <SidePanes
+        refreshControl={refreshControl}
+        preview={
+          (isWide || tab === 'preview') && <FilePreview file={file} fallback={share.action} />
+        }
+      >
+        {(isWide || tab === 'details') && (
+          <>
+            <StaleNote query={query} />
+            <FileFacts file={file} />
+            <FileLinks fileId={file.id} />
+          </>
+        )}
+      </SidePanes>
+      {menu.chooser}
+    </Frame>
+  );
+}
+
+export function FileDetailScreen({ route }: ScreenProps<'FileDetail'>) {
+  const t = useT();
+  const result = useFileQuery(route.params.fileId, { refetchOnMountOrArgChange: true });
+  const query = { ...result, data: result.currentData };
+  return query.data && isShowable(query) ? (
+    <OpenFile key={query.data.id} file={query.data} query={query} />
+  ) : (
+    <Frame title={t('viewer.file')}>
+      <QueryView query={query} />
+    </Frame>
   );
 }

@@ -1,45 +1,55 @@
-import { useState } from 'react';
-import { MAX_SEARCH_LENGTH, searchWords } from '@ecm/core/common';
-import { ListFrame, SearchBand } from '@components';
-import { MarkedText } from '@components/documents/MarkedText';
-import { FileRow } from '@components/files/FileRow';
+import { ListFrame, SearchBand, Text, type StateViewProps } from '@components';
+import { HitRow } from '@components/documents/HitRow';
+import { searchWords } from '@ecm/core/common';
 import { useDebounced } from '@hooks/useDebounced';
-import { useFolderTree } from '@hooks/useFolderTree';
 import { useT } from '@i18n';
 import type { ScreenProps } from '@navigation/types';
 import { FilePicture } from '@screens/parts/files/FilePicture';
-import { useFileSearchInfiniteQuery } from '@store/api/documents.api';
+import { useSearchHitsInfiniteQuery } from '@store/api/documents.api';
+import { itemsOf } from '@utils/itemsOf';
+import { useState } from 'react';
 
-/** Until something is typed, it lists the newest files. */
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const t = useT();
   const [typed, setTyped] = useState('');
-  const search = useDebounced(typed).trim().slice(0, MAX_SEARCH_LENGTH);
-  const { pathText } = useFolderTree();
-  const query = useFileSearchInfiniteQuery(search, { refetchOnMountOrArgChange: true });
-  const pages = (query.isError ? query.currentData : query.data)?.pages;
-  const count = pages?.[0]?.total;
+  const search = useDebounced(typed).trim();
+  const words = searchWords(search);
+  const isBlank = words.length === 0;
+  const result = useSearchHitsInfiniteQuery(search, {
+    skip: isBlank,
+    refetchOnMountOrArgChange: true,
+  });
+  // The last hits stay while the next are on their way, but never stand in for a failed search.
+  const data = isBlank ? undefined : result.isError ? result.currentData : result.data;
+  const total = data?.pages[0]?.total;
+  const empty: StateViewProps = isBlank
+    ? { icon: 'text-search', title: t('search.intro'), hint: t('search.introHint') }
+    : { icon: 'magnify', title: t('common.noMatches'), hint: t('search.noneHint') };
 
   return (
     <ListFrame
-      title={t('find.title')}
-      subtitle={count === undefined ? undefined : t('find.count', { count })}
-      band={<SearchBand label={t('find.label')} value={typed} onChange={setTyped} />}
-      query={query.isError ? { ...query, data: query.currentData } : query}
-      items={pages?.flatMap(page => page.items)}
+      title={t('common.search')}
+      band={<SearchBand autoFocus label={t('search.box')} value={typed} onChange={setTyped} />}
+      query={isBlank ? undefined : { ...result, data }}
+      items={itemsOf(data?.pages)}
       keyOf={hit => hit.id}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-      empty={{ icon: 'magnify', title: t('common.noMatches'), hint: t('find.hint') }}
       renderItem={hit => (
-        <FileRow
-          file={hit}
-          leading={<FilePicture file={hit} />}
-          meta={pathText(hit.folderId)}
+        <HitRow
+          hit={hit}
+          words={words}
+          picture={<FilePicture file={hit} />}
           onPress={() => navigation.navigate('FileDetail', { fileId: hit.id })}
-        >
-          {hit.passage !== null && <MarkedText text={hit.passage} words={searchWords(search)} />}
-        </FileRow>
+        />
       )}
+      header={
+        total ? (
+          <Text variant="meta" aria-live="polite">
+            {t('files.fileCount', { count: total })}
+          </Text>
+        ) : undefined
+      }
+      empty={empty}
+      onEndReached={() => result.hasNextPage && !result.isFetching && result.fetchNextPage()}
     />
   );
 }

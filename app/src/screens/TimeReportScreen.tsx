@@ -9,7 +9,7 @@ import { useShownDate } from '@hooks/useShownDate';
 import { useViewer } from '@hooks/useViewer';
 import { useLanguage, useT } from '@i18n';
 import type { ScreenProps } from '@navigation/types';
-import { shareText } from '@platform/share-text';
+import { shareText } from '@platform/share';
 import { useTimeReportCsvMutation, useTimeReportQuery } from '@store/api/schedule.api';
 import { useState } from 'react';
 

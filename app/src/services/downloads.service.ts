@@ -1,7 +1,7 @@
 import { API_PATH } from '@ecm/core/common';
 import type { ArchiveLink } from '@ecm/core/documents';
 import type { Selection } from '@ecm/core/files';
-import { saveDownload } from '@platform/save-download';
+import { saveDownload } from '@platform/share';
 import { authorise } from './connection';
 import { http } from './http';
 import { transferService } from './transfer.service';

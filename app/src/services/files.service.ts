@@ -23,7 +23,7 @@ export interface FileListing {
 }
 
 const folderPath = (id: string): string => `/folders/${encodeURIComponent(id)}`;
-const filePath = (id: string): string => `/files/${encodeURIComponent(id)}`;
+export const filePath = (id: string): string => `/files/${encodeURIComponent(id)}`;
 
 export const foldersService = {
   list: async () => (await http.get<Collection<Folder>>('/folders')).items,

@@ -4,6 +4,16 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState } from 'react';
 import { useDialogs } from '@components/modals/DialogProvider';
 
+export const discardQuestion = (t: ReturnType<typeof useT>) =>
+  ({
+    icon: 'pencil-off-outline',
+    title: t('common.discardTitle'),
+    message: t('common.discardHint'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    danger: true,
+  }) as const;
+
 /**
  * Asks before a screen with unsaved input is left. Leaving during a save waits for its outcome,
  * so a form that closes itself after saving asks nothing, and a failed save loses nothing.
@@ -21,16 +31,7 @@ export function useLeaveGuard(dirty: boolean, busy = false): void {
     if (!exit || busy) {
       return;
     }
-    const mayLeave = dirty
-      ? dialogs.confirm({
-          icon: 'pencil-off-outline',
-          title: t('common.discardTitle'),
-          message: t('common.discardHint'),
-          confirmLabel: t('common.discard'),
-          cancelLabel: t('common.keepEditing'),
-          danger: true,
-        })
-      : Promise.resolve(true);
+    const mayLeave = dirty ? dialogs.confirm(discardQuestion(t)) : Promise.resolve(true);
     void mayLeave.then(leave => {
       setExit(undefined);
       if (leave) {

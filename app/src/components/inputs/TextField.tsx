@@ -31,6 +31,7 @@ export interface TextFieldProps extends FieldProps<string> {
   /** Sits inside the box, at its end. */
   trailing?: ReactNode;
   autoFocus?: boolean;
+  selectTextOnFocus?: boolean;
   maxLength?: number;
   onSubmit?: () => void;
   onBlur?: () => void;

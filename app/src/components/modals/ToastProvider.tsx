@@ -12,6 +12,7 @@ import { Text } from '@components/common/Text';
 export interface Toasts {
   show: (text: string, options?: { undo?: () => void; action?: LabelledAction }) => void;
   fail: (error: unknown) => void;
+  dismiss: () => void;
   /** Waits for the work, reports its outcome, and tells whether it succeeded. */
   attempt: (work: Promise<unknown>, success?: string) => Promise<boolean>;
 }
@@ -79,6 +80,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     const fail = (error: unknown) => setMessage({ text: errorText(error), failed: true });
     return {
       fail,
+      dismiss: () => setMessage(undefined),
       show: (text, { undo, action } = {}) =>
         setMessage({
           text,

@@ -11,6 +11,6 @@ export type DocumentsParams = {
 
 export const documentsRoutes: RouteTable<DocumentsParams> = {
   FileDetail: { screen: FileDetailScreen, path: 'file/:fileId', kind: 'detail' },
-  Search: { screen: SearchScreen, path: 'search', kind: 'top' },
-  Inbox: { screen: InboxScreen, path: 'inbox', kind: 'top' },
+  Search: { screen: SearchScreen, path: 'search', kind: 'detail' },
+  Inbox: { screen: InboxScreen, path: 'inbox', kind: 'detail' },
 };

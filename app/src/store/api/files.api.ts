@@ -12,6 +12,12 @@ import { api, call } from './base.api';
 /** Files show in counts, on the dashboard and on entries, and a folder's rights reach them all. */
 const invalidatesTags = ['Folder', 'File', 'Trash', 'Dashboard', 'Item'] as const;
 
+export const pageByPage = {
+  initialPageParam: 1,
+  getNextPageParam: ({ page, pageSize, total }: Page<unknown>) =>
+    page * pageSize < total ? page + 1 : undefined,
+};
+
 export const filesApi = api.injectEndpoints({
   endpoints: build => ({
     folders: build.query({ queryFn: call(foldersService.list), providesTags: ['Folder'] }),
@@ -22,11 +28,7 @@ export const filesApi = api.injectEndpoints({
     changeFolder: build.mutation({ queryFn: call(foldersService.change), invalidatesTags }),
 
     fileList: build.infiniteQuery<Page<FileItem>, FileListing, number>({
-      infiniteQueryOptions: {
-        initialPageParam: 1,
-        getNextPageParam: ({ page, pageSize, total }) =>
-          page * pageSize < total ? page + 1 : undefined,
-      },
+      infiniteQueryOptions: pageByPage,
       queryFn: call(({ queryArg, pageParam }: { queryArg: FileListing; pageParam: number }) =>
         filesService.list({ ...queryArg, page: pageParam }),
       ),

@@ -15,6 +15,8 @@ export interface FileView {
   sort: FileOrder;
   isGrid: boolean;
   isTreeShown: boolean;
+  /** Where documents from the Inbox were filed, the latest first. */
+  recentFolderIds: string[];
 }
 
 const CACHE_KEY = 'fileView';
@@ -25,6 +27,7 @@ const initialState: FileView & { isRestored: boolean } = {
   sort: 'name',
   isGrid: false,
   isTreeShown: true,
+  recentFolderIds: [],
   isRestored: false,
 };
 

@@ -1,6 +1,6 @@
 import { Button, Dialog, Note, Text, Tray, ValueRow, type IconName } from '@components';
 import { errorText, useT } from '@i18n';
-import { passOn, PASSING_ON } from '@platform/passOn';
+import { passOn, PASSING_ON } from '@platform/share';
 import { useState } from 'react';
 
 export interface SecretDialogProps {
@@ -28,7 +28,12 @@ export function SecretDialog({ values, text, ...dialog }: SecretDialogProps) {
         variant="gold"
         icon={copies ? 'content-copy' : 'share-variant'}
         label={t(`common.${PASSING_ON}`)}
-        onPress={() => passOn(text).then(() => setOutcome({}), error => setOutcome({ error }))}
+        onPress={() =>
+          passOn(text).then(
+            () => setOutcome({}),
+            error => setOutcome({ error }),
+          )
+        }
       />
     </>
   );
@@ -43,7 +48,11 @@ export function SecretDialog({ values, text, ...dialog }: SecretDialogProps) {
           </Tray>
         </ValueRow>
       ))}
-      {outcome?.error ? <Note tone="danger" text={errorText(outcome.error)} /> : outcome && copies && <Note tone="success" text={t('common.copied')} />}
+      {outcome?.error ? (
+        <Note tone="danger" text={errorText(outcome.error)} />
+      ) : (
+        outcome && copies && <Note tone="success" text={t('common.copied')} />
+      )}
     </Dialog>
   );
 }

@@ -1,104 +1,120 @@
-import { useState } from 'react';
-import { INBOX_ID, type FileItem, type Folder } from '@ecm/core/files';
 import {
+  discardQuestion,
   Button,
-  Chip,
-  FieldShell,
   FormText,
+  Frame,
   Note,
-  PageFrame,
   Row,
-  Section,
-  useField,
-  useToast,
+  StaleNote,
+  useDialogs,
+  useLeaveGuard,
+  useRefresh,
 } from '@components';
-import { useFilingForm } from '@hooks/useFilingForm';
-import { useFolderTree } from '@hooks/useFolderTree';
+import { SidePanes } from '@components/documents/SidePanes';
+import type { FileItem } from '@ecm/core/files';
+import { useEntryChanges } from '@hooks/useEntryChanges';
+import { useFiling } from '@hooks/useFiling';
+import type { InboxStack } from '@hooks/useInboxStack';
 import { useOffline } from '@hooks/useOffline';
-import { useT } from '@i18n';
-import { FolderChooser } from '@screens/parts/files/FolderChooser';
+import { errorText, useT } from '@i18n';
+import { useNavigation } from '@react-navigation/native';
 import { FileLinks } from '@screens/parts/records/FileLinks';
-import { useRecentFoldersQuery } from '@store/api/documents.api';
-import { Preview } from './Preview';
+import { FilePreview } from './FilePreview';
+import { FilingTargets } from './FilingTargets';
 
-export interface FilingSheetProps {
-  file: FileItem;
-  /** How many files the Inbox holds. */
-  count: number;
-  onSkip(): void;
-}
-
-const takesFiling = (folder?: Folder | null): boolean =>
-  folder?.canWrite === true && folder.id !== INBOX_ID;
-
-export function FilingSheet({ file, count, onSkip }: FilingSheetProps) {
+/** One document of the Inbox: what it shows, what to call it and where it goes. */
+export function FilingSheet({ file, stack }: { file: FileItem; stack: InboxStack }) {
   const t = useT();
-  const toast = useToast();
+  const dialogs = useDialogs();
+  const navigation = useNavigation();
   const offline = useOffline();
-  const { tree, pathText } = useFolderTree();
-  const [choosing, setChoosing] = useState(false);
-  const { form, extension } = useFilingForm(file, id =>
-    toast.show(t('filing.filed', { folder: pathText(id) })),
-  );
-  const target = useField(form, 'folderId');
-  const recent = useRecentFoldersQuery().data ?? [];
-  const offered = [...new Set([...recent, target.value])].filter(id =>
-    takesFiling(tree.byId.get(id)),
+  const { remove } = useEntryChanges();
+  const leave = () => stack.leave(file.id);
+  const filing = useFiling(file, leave);
+  const { form, access, accessLines } = filing;
+  const refreshControl = useRefresh(stack.query);
+  useLeaveGuard(form.dirty, form.busy);
+
+  async function skip(): Promise<void> {
+    if (!form.dirty || (await dialogs.confirm(discardQuestion(t)))) {
+      stack.skip();
+    }
+  }
+
+  const footer = (
+    <>
+      {form.failure && !form.formState.errors.name ? (
+        <Note tone="danger" text={form.failure} />
+      ) : null}
+      {access.error && !offline ? (
+        <Note
+          tone="danger"
+          text={errorText(access.error)}
+          action={{ label: t('common.retry'), onPress: access.refetch }}
+        />
+      ) : null}
+      {accessLines.length > 0 && (
+        <Note tone="brand" icon="account-key-outline" text={accessLines.join('\n')} />
+      )}
+      <Row>
+        <Button
+          variant="outline"
+          label={t('inbox.skip')}
+          disabled={stack.total < 2 || form.busy}
+          onPress={skip}
+        />
+        <Button
+          grow
+          variant="gold"
+          label={t('inbox.fileAndNext')}
+          busy={form.busy}
+          disabled={offline || !file.canWrite || !access.currentData}
+          onPress={form.submit}
+        />
+      </Row>
+    </>
   );
 
   return (
-    <PageFrame
+    <Frame
       title={t('files.inbox')}
-      subtitle={t('filing.left', { count })}
-      footer={
-        <Row>
-          <Button
-            variant="outline"
-            label={t('filing.skip')}
-            disabled={count < 2}
-            onPress={onSkip}
-          />
-          <Button
-            grow
-            variant="gold"
-            label={t('filing.submit')}
-            busy={form.busy}
-            disabled={offline || !file.canWrite}
-            onPress={form.submit}
-          />
-        </Row>
-      }
+      subtitle={t('inbox.position', { position: stack.position, total: stack.total })}
+      actions={[
+        {
+          icon: 'arrow-expand',
+          label: t('common.open'),
+          onPress: () => navigation.navigate('FileDetail', { fileId: file.id }),
+        },
+        {
+          icon: 'trash-can-outline',
+          label: t('common.delete'),
+          disabled: offline || !file.canWrite,
+          onPress: () => remove([file], leave),
+        },
+      ]}
     >
-      <Preview file={file} share={0.28} />
-      {form.failure && <Note tone="danger" text={form.failure} />}
-      <Section caption={t('filing.caption')}>
-        <FormText form={form} name="name" label={t('common.name')} suffix={extension} />
-        <FieldShell label={t('viewer.folder')} error={target.error}>
-          <Row wrap>
-            {offered.map(id => (
-              <Chip
-                key={id}
-                label={pathText(id)}
-                selected={id === target.value}
-                onPress={() => target.onChange(id)}
-              />
-            ))}
-            <Chip
-              icon="folder-search-outline"
-              label={t('filing.choose')}
-              onPress={() => setChoosing(true)}
+      <SidePanes
+        preview={<FilePreview file={file} />}
+        footer={footer}
+        refreshControl={refreshControl}
+      >
+        <StaleNote query={stack.query} />
+        {file.canWrite ? (
+          <>
+            <FormText
+              form={form}
+              name="name"
+              label={t('common.name')}
+              suffix={filing.extension}
+              selectTextOnFocus
             />
-          </Row>
-        </FieldShell>
-      </Section>
-      <FileLinks fileId={file.id} />
-      <FolderChooser
-        visible={choosing}
-        title={t('filing.choose')}
-        isAllowed={takesFiling}
-        onClose={() => setChoosing(false)}
-        onChoose={id => target.onChange(id)}
-      />
-    </PageFrame>
+            <FilingTargets {...filing} />
+          </>
+        ) : (
+          <Note tone="neutral" title={file.name} text={t('inbox.readOnly')} />
+        )}
+        <FileLinks fileId={file.id} />
+      </SidePanes>
+    </Frame>
   );
 }
