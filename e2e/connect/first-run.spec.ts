@@ -2,6 +2,7 @@ import { request as forward } from 'node:http';
 import type { Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
+import { download, pagePicture } from '../documents/steps';
 import { ADMIN, expect, type RunningServer } from '../support/test';
 import { choose, file, uploadDocuments } from '../uploads/steps';
 import { button, expectSignedIn, field, signInWith, test, testAddress } from './steps';
@@ -51,6 +52,11 @@ async function uploadBoth(page: Page, baseUrl: string) {
   await expect(button(page, /2 files uploaded/)).toBeVisible();
 }
 
+const longestEdge = (page: Page) =>
+  page.evaluate(() =>
+    Math.max(...[...document.images].flatMap(image => [image.naturalWidth, image.naturalHeight])),
+  );
+
 async function runFirstDay(page: Page, server: RunningServer, baseUrl: string) {
   const requested: string[] = [];
   page.on('request', request => requested.push(request.url()));
@@ -61,18 +67,21 @@ async function runFirstDay(page: Page, server: RunningServer, baseUrl: string) {
   await server.restart();
   for (const name of ['Receipt.jpg', 'Größe März.pdf']) {
     await page.goto(`${baseUrl}/files/inbox`);
-    await expect(page.getByText(name)).toBeVisible();
+    await page.getByText(name).click();
+    await expect(pagePicture(page, 1)).toBeVisible();
+    await expect.poll(() => longestEdge(page)).toBe(2000);
+    expect((await download(page)).name).toBe(name);
   }
   const outside = requested.filter(url => url.startsWith('http') && !url.startsWith(`${baseUrl}/`));
   expect(outside).toEqual([]);
 }
 
-test('from a first start to a photo and a PDF that are still listed after a restart', ({
+test('from a first start to a photo and a PDF that open again after a restart', ({
   page,
   server,
 }) => runFirstDay(page, server, server.url));
 
-test('health, sign-in and upload all stay below the sub-path of a proxy', async ({
+test('health, sign-in, upload and download all stay below the sub-path of a proxy', async ({
   page,
   addServer,
   standIn,

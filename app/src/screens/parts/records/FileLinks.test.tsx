@@ -2,25 +2,6 @@ import { addRecordSet, uploaded } from '@ecm/server/testing';
 import { screen } from '@testing-library/react-native';
 import { ok, renderApp, startFake } from '@testing';
 
-// The part stands alone on a screen, as every screen that embeds it passes it just the id.
-jest.mock('@navigation/routes/documents.routes', () => ({
-  documentsRoutes: {
-    FileDetail: {
-      path: 'links/:fileId',
-      kind: 'detail',
-      screen: function LinksScreen({ route }) {
-        const { Frame } = require('@components');
-        const { FileLinks } = require('./FileLinks');
-        return (
-          <Frame title={route.name}>
-            <FileLinks {...route.params} />
-          </Frame>
-        );
-      },
-    },
-  },
-}));
-
 const button = name => screen.findByRole('button', { name });
 
 async function openLinks(roleId, isLinked) {
@@ -30,7 +11,8 @@ async function openLinks(roleId, isLinked) {
   const { id } = await (
     await addRecordSet(server.admin)
   ).add({ number: 'R-1' }, isLinked ? [file.id] : []);
-  const { user } = await renderApp({ server, as: me, path: `links/${file.id}` });
+  const { user } = await renderApp({ server, as: me, path: `file/${file.id}` });
+  await user.press(await screen.findByRole('tab', { name: 'Details' }));
   return { user, file, fileIds: async () => (await ok(me.get(`/items/${id}`))).fileIds };
 }
 
