@@ -69,7 +69,7 @@ test('a live switch between light and dark leaves no part behind @desktop', asyn
     );
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.goto('/calendar');
-  await expect(page.getByText('Nothing planned')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Nothing planned')).toBeVisible();
   await expect(page.getByRole('navigation').getByText('No record sets yet')).toBeVisible();
   const dark = await colours();
   for (let round = 0; round < 3; round++) {

@@ -57,6 +57,6 @@ test('offline, a search that was never made shows no earlier rows as its result'
   await expect(page.getByRole('row', { name: /R-1/ })).toBeVisible();
   await server.stop();
   await page.getByLabel('Search entries').fill('other');
-  await expect(page.getByText('Needs connection')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Needs connection')).toBeVisible();
   await expect(page.getByRole('row', { name: /R-1/ })).toBeHidden();
 });
