@@ -14,7 +14,7 @@ test('6. Time report', async () => {
   expect(screen.getAllByText('4 h 30 min')).toHaveLength(2);
 
   await user.press(screen.getByRole('button', { name: /Monthly report/ }));
-  await screen.findByRole('heading', { name: 'Mar 2, 2026' });
+  await screen.findByRole('heading', { name: '2 Mar 2026' });
   // The month, the day and the entry.
   expect(screen.getAllByText('4 h 30 min')).toHaveLength(3);
 });

@@ -25,7 +25,7 @@ test('an appointment is added, edited and deleted', async () => {
   await user.press(await button('Edit'));
   await user.press(await screen.findByRole('switch', { name: 'All day' }));
   await user.press(await button('Save'));
-  await screen.findByText('Mar 3, 2026, All day');
+  await screen.findByText('3 Mar 2026, All day');
   const { items } = await ok(me.get('/events?from=2026-03-03&to=2026-03-03'));
   expect(items).toMatchObject([{ title: 'Dentist', start: '2026-03-03', end: '2026-03-03' }]);
 
@@ -38,11 +38,11 @@ test('an appointment is added, edited and deleted', async () => {
 test("every view shows an event on its day in the store's zone", async () => {
   const { server } = await withAudit();
   const { user } = await renderApp({ server, path: DAY });
-  await button('Tuesday, March 3, 2026, 1 event');
-  await button('Monday, March 2, 2026');
+  await button('Tuesday, 3 March 2026, 1 event');
+  await button('Monday, 2 March 2026');
   for (const name of ['Week', 'Day']) {
     await user.press(screen.getByRole('tab', { name }));
-    expect(await screen.findByText('12:30 AM – 2:00 AM')).toBeOnTheScreen();
+    expect(await screen.findByText('00:30 – 02:00')).toBeOnTheScreen();
   }
   await user.press(await button('Previous day'));
   expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
@@ -101,5 +101,5 @@ test('a template becomes a published shift, which an approved vacation reopens',
   await restartApp('vacation');
   await user.press(await button('Approve'));
   await screen.findByText('This shift is open again:');
-  expect(screen.getByText('Desk: Mar 10, 2026, 8:00 AM – 4:00 PM')).toBeOnTheScreen();
+  expect(screen.getByText('Desk: 10 Mar 2026, 08:00 – 16:00')).toBeOnTheScreen();
 });
