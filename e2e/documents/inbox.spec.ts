@@ -24,8 +24,10 @@ test('three pages are scanned, filed and found by a word on page two, but not wi
     await expect(page.getByText(`Page ${index + 1}`, { exact: true })).toBeInViewport();
   }
   await button(page, 'Finish').click();
+  await expect(button(page, '1 file uploaded')).toBeVisible({ timeout: 60_000 });
+  await button(page, 'Back').click();
 
-  await expect(button(page, 'Page 1 of 3')).toBeVisible({ timeout: 60_000 });
+  await expect(button(page, 'Page 1 of 3')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Garden');
   await button(page, 'Invoices').click();
   await button(page, 'File and next').click();

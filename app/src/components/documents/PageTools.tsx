@@ -35,7 +35,7 @@ export function PageTools({ page, count, zoom, onPage, onZoomBy }: PageToolsProp
   }
 
   return (
-    <Row gap="none" style={styles.tools}>
+    <Row gap="none" style={[styles.tools, count > 1 && styles.counted]}>
       {count > 1 && (
         <Button
           variant="plain"
@@ -69,4 +69,5 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  counted: { paddingLeft: space.md },
 }));

@@ -6,9 +6,7 @@ import { useSession } from '@hooks/useSession';
 import { useT } from '@i18n';
 import { useNavigation } from '@react-navigation/native';
 import { FolderChooser } from '@screens/parts/files/FolderChooser';
-import { space } from '@theme';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 function NoTargets() {
   const t = useT();
@@ -37,7 +35,7 @@ export function FilingTargets({ targets, folderId, setFolderId }: Filing) {
       ) : (
         <Column gap="none">
           <Text variant="label">{t('files.folder')}</Text>
-          <Row wrap gap="none" style={styles.chips}>
+          <Row wrap gap="sm" style={{ rowGap: 0 }}>
             {ids.map(id => (
               <Chip
                 key={id}
@@ -66,5 +64,3 @@ export function FilingTargets({ targets, folderId, setFolderId }: Filing) {
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: space.sm } });
