@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { madeFolder, openTo } from '../../server/src/testing/folders';
 import { signIn } from '../support/sign-in';
@@ -119,12 +121,13 @@ test('a long folder loads as it scrolls, and all of it can be selected', async (
   await expect(page.getByText('120 selected')).toBeVisible();
 });
 
-test('the grid shows thumbnails, and a selection is handed to the browser as a ZIP link', async ({
+test('the grid shows thumbnails, and a selection is downloaded as a ZIP', async ({
   page,
   server,
 }) => {
   const create = { width: 600, height: 800, channels: 3, background: 'teal' } as const;
-  await ok(server.admin.upload('inbox', 'Receipt.jpg', await sharp({ create }).jpeg().toBuffer()));
+  const receipt = await sharp({ create }).jpeg().toBuffer();
+  await ok(server.admin.upload('inbox', 'Receipt.jpg', receipt));
   await signIn(page, server);
   await page.goto('/files');
   await press(page, 'Show as grid');
@@ -139,6 +142,8 @@ test('the grid shows thumbnails, and a selection is handed to the browser as a Z
     page.waitForEvent('download'),
     press(page, 'Download as ZIP'),
   ]);
-  expect(download.url()).toMatch(`${server.url}/api/v1/archives/`);
   await expect(page.getByText(/^Downloading .*\.zip/)).toBeVisible();
+  const entries = unzipSync(await readFile(await download.path()));
+  expect(Object.keys(entries)).toEqual(['index.csv', 'Receipt.jpg']);
+  expect(receipt.equals(entries['Receipt.jpg'])).toBe(true);
 });

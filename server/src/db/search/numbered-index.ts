@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Dialect } from '../database';
-import { postgresSearch } from './postgres';
+import { postgresSearch, toPattern } from './postgres';
+import { createTrigramTable, hasTrigram, toPhrases } from './sqlite';
 
 /**
  * A column of folded text, in a table whose key is an integer. That key numbers the index's rows
@@ -34,8 +35,7 @@ const sqlite: NumberedSearch = {
     const add = `insert into ${words} (rowid, text) values (new."${key}", new."${column}");`;
     const drop = `delete from ${words} where rowid = old."${key}";`;
     return [
-      `create virtual table ${words} using fts5 (text,
-         content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1')`,
+      createTrigramTable(words, 'text'),
       `create trigger "${table}_search_insert" after insert on "${table}" begin ${add} end`,
       `create trigger "${table}_search_update" after update of "${column}" on "${table}"
          when old."${column}" <> new."${column}" begin ${drop} ${add} end`,
@@ -45,8 +45,8 @@ const sqlite: NumberedSearch = {
   contains: (text, pattern) => sql`instr(${text}, ${pattern}) > 0`,
   toPattern: word => word,
   lookUp: {
-    takes: word => [...word].length >= 3,
-    toPhrases: words => words.map(word => `"${word.replaceAll('"', '""')}"`).join(' '),
+    takes: hasTrigram,
+    toPhrases,
     rows: ({ table }, phrases) =>
       sql`from ${sql.id(`${table}_search`)} as source where source.text match ${phrases}`,
   },
@@ -55,7 +55,7 @@ const sqlite: NumberedSearch = {
 const postgres: NumberedSearch = {
   statements: ({ column, ...index }) => postgresSearch.statements({ ...index, columns: [column] }),
   contains: (text, pattern) => sql`${text} like ${pattern}`,
-  toPattern: word => `%${word.replace(/[\\%_]/g, '\\$&')}%`,
+  toPattern,
 };
 
 export const numberedSearch: Record<Dialect, NumberedSearch> = { sqlite, postgres };

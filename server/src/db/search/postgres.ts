@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import type { SearchDialect } from './search-index';
 
+/** The `like` pattern for any text that holds `word`. */
+export const toPattern = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+
 export const postgresSearch: SearchDialect = {
   statements: ({ table, columns }) => [
     'create extension if not exists pg_trgm',
@@ -11,8 +14,7 @@ export const postgresSearch: SearchDialect = {
   ],
   containsAll: ({ table, columns }, words) =>
     words.map(word => {
-      const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-      const tests = columns.map(column => sql`${sql.id(table, column)} like ${pattern}`);
+      const tests = columns.map(column => sql`${sql.id(table, column)} like ${toPattern(word)}`);
       return sql`(${sql.join(tests, sql` or `)})`;
     }),
   position: 'strpos',

@@ -1,7 +1,15 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { SearchDialect, SearchIndex } from './search-index';
 
-const hasTrigram = (word: string): boolean => [...word].length >= 3;
+export const hasTrigram = (word: string): boolean => [...word].length >= 3;
+
+/** The FTS5 query for rows that hold all of `words`, with no character read as syntax. */
+export const toPhrases = (words: string[]): string =>
+  words.map(word => `"${word.replaceAll('"', '""')}"`).join(' ');
+
+export const createTrigramTable = (name: string, columns: string): string =>
+  `create virtual table ${name} using fts5 (${columns},
+     content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1')`;
 
 /**
  * FTS5 numbers its rows, and the numbers of an ordinary table can change in a VACUUM. So a second
@@ -16,8 +24,7 @@ function statements({ table, key, columns }: SearchIndex): string[] {
   const drop = `delete from ${words} where rowid = ${numberOf('old')};`;
   return [
     `create table ${keys} (n integer primary key, id text not null unique)`,
-    `create virtual table ${words} using fts5 (${list()},
-       content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1')`,
+    createTrigramTable(words, list()),
     `create trigger "${table}_search_insert" after insert on "${table}" begin
        insert into ${keys} (id) values (new."${key}"); ${add} end`,
     `create trigger "${table}_search_update" after update of ${list()} on "${table}"
@@ -29,10 +36,9 @@ function statements({ table, key, columns }: SearchIndex): string[] {
 
 function lookUp({ table, key }: SearchIndex, words: string[]): RawBuilder<SqlBool> {
   const index = sql.id(`${table}_search`);
-  const phrases = words.map(word => `"${word.replaceAll('"', '""')}"`).join(' ');
   return sql`${sql.id(table, key)} in (
     select k.id from ${index} cross join ${sql.id(`${table}_search_keys`)} k on k.n = ${index}.rowid
-    where ${index} match ${phrases})`;
+    where ${index} match ${toPhrases(words)})`;
 }
 
 function scan({ table, columns }: SearchIndex, word: string): RawBuilder<SqlBool> {

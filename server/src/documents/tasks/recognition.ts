@@ -8,9 +8,14 @@ import { cleanPage } from './clean-page';
 
 const LANGUAGES = ['eng', 'deu', 'fra', 'spa'];
 
-/** Much text with less confidence than this, out of 100, is a page that lies the wrong way up. */
-const SURE = 70;
-const MUCH_TEXT = 60;
+/** The other ways in which a page may lie. Sideways print gives no text, or only stray marks. */
+const TURNS = [90, 270, 180];
+
+/** Confidence is out of 100. */
+const isLegible = ({ confidence, text }: Page): boolean => confidence >= 70 && text.length >= 10;
+
+/** Neither a few sure marks nor a page of guesses outweighs real lines. */
+const worth = ({ confidence, text }: Page): number => confidence ** 3 * text.length;
 
 /** The worker's entry file finds the installed packages, in a checkout and in a release. */
 const modelFolder = (language: string): string =>
@@ -57,10 +62,12 @@ async function recognise(page: Sharp): Promise<Page> {
 
 export async function recogniseText(image: Sharp): Promise<string> {
   const page = await cleanPage(image);
-  const upright = await recognise(page.clone());
-  if (upright.confidence >= SURE || upright.text.length < MUCH_TEXT) {
-    return upright.text;
+  let best = await recognise(page.clone());
+  for (const angle of TURNS) {
+    if (!isLegible(best)) {
+      const turned = await recognise(page.clone().rotate(angle));
+      best = worth(turned) > worth(best) ? turned : best;
+    }
   }
-  const turned = await recognise(page.rotate(180));
-  return (turned.confidence > upright.confidence ? turned : upright).text;
+  return best.text;
 }

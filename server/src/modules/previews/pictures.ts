@@ -15,7 +15,7 @@ export function pagedFormat(file: Pick<FileRow, 'mimeType'>): PagedFormat {
 
 /** A file's thumbnail or one of its pages as a JPEG, drawn and stored the first time. */
 export async function pictureOf(
-  { storage, log }: Context,
+  { database, storage, log }: Context,
   lane: Lane,
   file: Pick<FileRow, 'id' | 'mimeType' | 'storageKey'>,
   which: 'thumbnail' | number,
@@ -31,5 +31,10 @@ export async function pictureOf(
     : lane.run('page', file.storageKey, format, which));
   // With a full disk, files can still be looked at.
   await storage.put(key, picture).catch(err => log.error({ err, key }));
+  // A purge that ran meanwhile has not seen this picture, and one that follows will.
+  const row = database.read.selectFrom('files').select('id').where('id', '=', file.id);
+  if (!(await row.executeTakeFirst())) {
+    await storage.delete(key);
+  }
   return picture;
 }

@@ -52,6 +52,21 @@ describe('previews', () => {
     expect(await listKeys(context.storage)).toEqual([]);
   });
 
+  it('keeps no picture of a file that is purged while it is drawn', async () => {
+    const server = await startServer();
+    const { admin, context } = server;
+    const file = await uploaded(admin, 'inbox', 'a.pdf', await typedPdf(['one']));
+    vi.spyOn(context.documents.previews, 'run').mockImplementation(async () => {
+      await ok(admin.delete(`/files/${file.id}`));
+      await ok(admin.delete(`/trash/${file.id}`));
+      await server.runChores();
+      return Buffer.from('picture');
+    });
+
+    await ok(admin.get(`/files/${file.id}/thumbnail`));
+    expect(await listKeys(context.storage)).toEqual([]);
+  });
+
   it('marks damaged files, keeps their bytes, and reads on', async () => {
     const server = await startServer();
     const { admin } = server;

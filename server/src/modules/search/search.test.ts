@@ -116,21 +116,31 @@ describe('searching files', () => {
     expect(new Set([...first.items, ...second.items].map(hit => hit.id)).size).toBe(60);
   });
 
-  it('recognises printed words in four languages, also on a page fed upside down', async () => {
-    const letter =
-      'Please find enclosed the warranty\nfor the heating that we fitted in March.\n'.repeat(3);
+  it('recognises printed words in four languages', async () => {
     const { admin, find } = await withFiles({
       'de.jpg': await printedPage('Die Gebühr für die Große Straße ist fällig.'),
       'fr.jpg': await printedPage('La chaudière de Besançon a été révisée.'),
       'es.jpg': await printedPage('La estantería pequeña llegó a Logroño.'),
-      'en.jpg': await sharp(await printedPage(letter))
-        .rotate(180)
-        .toBuffer(),
+      'en.jpg': await printedPage('Please find enclosed the warranty.'),
     });
 
     expect((await search(admin, 'gebuhr strasse')).items[0].passage).toContain('Große Straße');
     expect(await find('chaudiere besancon')).toEqual(['fr.jpg']);
     expect(await find('pequeña logroño')).toEqual(['es.jpg']);
     expect(await find('warranty')).toEqual(['en.jpg']);
+  });
+
+  it('recognises a page whichever way round it lies', async () => {
+    const page = await printedPage(
+      'Please find enclosed the warranty\nfor the heating that we fitted in March.\n'.repeat(3),
+    );
+    const turned = (angle: number) => sharp(page).rotate(angle).toBuffer();
+    const { find } = await withFiles({
+      'right.jpg': await turned(90),
+      'down.jpg': await turned(180),
+      'left.jpg': await turned(270),
+    });
+
+    expect(await find('warranty')).toEqual(['left.jpg', 'down.jpg', 'right.jpg']);
   });
 });
