@@ -7,6 +7,7 @@ export const commonProblems = {
   not_found: [404, 'This no longer exists.'],
   stale_version: [409, 'Someone else changed this in the meantime.'],
   body_too_large: [413, 'The request is larger than {{max}} bytes.'],
+  too_many_values: [413, 'The request holds more than {{max}} values.'],
   unsupported_media: [415, 'The request has a content type that this call does not take.'],
   invalid_input: [422, 'Some fields need attention.'],
   invalid_characters: [422, 'The text holds a character that cannot be stored.'],

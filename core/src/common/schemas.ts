@@ -4,6 +4,8 @@ export const PAGE_SIZE = 50;
 export const MAX_PAGE = 1_000_000;
 export const MAX_SEARCH_LENGTH = 200;
 export const MAX_JSON_BYTES = 1_048_576;
+/** Each wrong value costs a fault's memory. The largest record set has about 51,000 values. */
+export const MAX_JSON_VALUES = 60_000;
 
 export const idSchema = z.string().min(1).max(64);
 export const idParamsSchema = z.object({ id: idSchema });

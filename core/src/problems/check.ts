@@ -1,6 +1,13 @@
 import type { z } from 'zod';
 import { isProblemCode } from './catalogue';
-import { fault, Problem, type Fault, type FieldFaults, type ProblemParams } from './problem';
+import {
+  fault,
+  MAX_FAULTS,
+  Problem,
+  type Fault,
+  type FieldFaults,
+  type ProblemParams,
+} from './problem';
 
 const BOUND_CODES = {
   too_small: { string: 'too_short', array: 'too_few', other: 'too_small' },
@@ -38,7 +45,7 @@ export function check<S extends z.ZodType>(schema: S, input: unknown): Checked<z
     return { value: result.data };
   }
   const faults: FieldFaults = {};
-  for (const issue of result.error.issues) {
+  for (const issue of result.error.issues.slice(0, MAX_FAULTS)) {
     const path = issue.code === 'unrecognized_keys' ? [...issue.path, issue.keys[0]] : issue.path;
     faults[path.join('.')] ??= faultOf(issue);
   }

@@ -27,6 +27,9 @@ export interface Fault {
 }
 export type FieldFaults = Record<string, Fault>;
 
+/** A refusal names this many fields at most. */
+export const MAX_FAULTS = 500;
+
 export function fault(code: ProblemCode, params?: ProblemParams): Fault {
   const detail = problemCatalogue[code][1].replace(/{{(\w+)}}/g, (_, name: string) =>
     String(params?.[name] ?? ''),
@@ -53,7 +56,11 @@ export class Problem extends Error {
   }
 
   static invalid(fields: FieldFaults): Problem {
-    return new Problem('invalid_input', undefined, fields);
+    return new Problem(
+      'invalid_input',
+      undefined,
+      Object.fromEntries(Object.entries(fields).slice(0, MAX_FAULTS)),
+    );
   }
 }
 

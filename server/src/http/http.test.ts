@@ -8,6 +8,7 @@ it.each([
   ['broken JSON', '{"name":', JSON_TYPE, 400, 'bad_request'],
   ['a form post', 'name=a', { 'content-type': 'text/plain' }, 415, 'unsupported_media'],
   ['a body past 1 MB', `{"name":"${'a'.repeat(1_048_576)}"}`, JSON_TYPE, 413, 'body_too_large'],
+  ['60,001 values', `[${Array(60_000).fill(0)}]`, JSON_TYPE, 413, 'too_many_values'],
   ['a NUL character', '{"name":"a\\u0000"}', JSON_TYPE, 422, 'invalid_characters'],
   ['half an emoji', '{"name":"a\\ud83c"}', JSON_TYPE, 422, 'invalid_characters'],
   ['an array', '[]', JSON_TYPE, 422, 'invalid_input'],
@@ -23,6 +24,12 @@ it.each([
   const answer = await admin.post('/roles', body, headers);
   expect(answer.headers['content-type']).toMatch(/^application\/problem\+json/);
   expect(answer.body).toMatchObject({ status, code, detail: expect.any(String) });
+});
+
+it('names at most 500 of the wrong fields', async () => {
+  const { admin } = await startServer();
+  const { body } = await admin.post('/selection/delete', { fileIds: Array(900).fill(0) });
+  expect(Object.keys(body.fields)).toHaveLength(500);
 });
 
 it('takes JSON as Windows saves it, with a byte order mark and escaped emoji', async () => {

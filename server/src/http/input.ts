@@ -1,3 +1,4 @@
+import { MAX_JSON_VALUES } from '@ecm/core/common';
 import { Problem } from '@ecm/core/problems';
 import type { FastifyInstance } from 'fastify';
 
@@ -25,13 +26,27 @@ function refuseUnstorable(key: string, value: unknown): unknown {
   return value;
 }
 
+/** A reviver is slow, so it is left out where the text is too plain and short to need it. */
+function parseJson(text: string): unknown {
+  if (text.length <= MAX_JSON_VALUES && !text.includes('\\u')) {
+    return JSON.parse(text);
+  }
+  let count = 0;
+  return JSON.parse(text, (key, value) => {
+    if (++count > MAX_JSON_VALUES) {
+      throw new Problem('too_many_values', { max: MAX_JSON_VALUES });
+    }
+    return refuseUnstorable(key, value);
+  });
+}
+
 /** Takes JSON bodies, an empty one too, and leaves a multipart body for its handler to stream. */
 export function acceptInput(app: FastifyInstance): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (_, body, done) => {
     const text = (body as string).trim();
     try {
-      done(null, text ? JSON.parse(text, text.includes('\\u') ? refuseUnstorable : undefined) : {});
+      done(null, text ? parseJson(text) : {});
     } catch (error) {
       done(error instanceof Problem ? error : new Problem('bad_request'));
     }

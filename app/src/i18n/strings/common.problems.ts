@@ -28,6 +28,11 @@ export const commonProblemStrings: ProblemStrings<typeof commonProblems> = {
     'La requête dépasse {{max}} octets.',
     'La solicitud supera los {{max}} bytes.',
   ],
+  too_many_values: [
+    'Die Anfrage enthält mehr als {{max}} Werte.',
+    'La requête contient plus de {{max}} valeurs.',
+    'La solicitud contiene más de {{max}} valores.',
+  ],
   unsupported_media: [
     'Dieser Aufruf nimmt diesen Inhaltstyp nicht an.',
     'Cet appel n’accepte pas ce type de contenu.',
