@@ -30,7 +30,8 @@ function bundle(platform, out) {
     ...['--entry-file', resolve('index.ts'), '--assets-dest', out],
     ...['--bundle-output', file, '--sourcemap-output', `${file}.map`],
   );
-  const { sources } = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
+  const { sections } = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   const strays = /\/server\/src\/|\/app\/src\/(testing\/|.*\.web\.)|\/react-native-web\//;
   assert.deepEqual(
     sources.filter(source => strays.test(source)),

@@ -12,7 +12,9 @@ export function App() {
   const [launch, setLaunch] = useState<{ link?: string }>();
 
   useEffect(() => {
-    void Promise.all([Linking.getInitialURL().catch(() => null), restoreLanguage()]).then(([link]) => setLaunch({ link: link ?? undefined }));
+    void Promise.all([Linking.getInitialURL().catch(() => null), restoreLanguage()]).then(
+      ([link]) => setLaunch({ link: link ?? undefined }),
+    );
   }, []);
 
   return (

@@ -15,7 +15,9 @@ test('User limit', async () => {
   await user.paste(screen.getByLabelText('Name'), 'Sixth');
   await press(user, 'Invite');
 
-  expect(await screen.findByText('User limit reached (5). Request an extended licence.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('User limit reached (5). Request an extended licence.'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('sixth@office.example');
   expect((await ok(server.admin.get('/users'))).total).toBe(5);
 });

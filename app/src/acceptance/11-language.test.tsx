@@ -5,7 +5,14 @@ import { act, screen } from '@testing-library/react-native';
 
 async function expectGermanMenu(user) {
   const menu = await openMenu(user, { button: 'Menü öffnen', menu: 'Menü' });
-  for (const name of ['Dateien', 'Kalender', 'Arbeitszeit', 'Benutzer', 'Einstellungen', 'Abmelden']) {
+  for (const name of [
+    'Dateien',
+    'Kalender',
+    'Arbeitszeit',
+    'Benutzer',
+    'Einstellungen',
+    'Abmelden',
+  ]) {
     expect(menu.getByRole('button', { name })).toBeOnTheScreen();
   }
 }

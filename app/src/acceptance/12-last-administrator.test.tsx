@@ -9,6 +9,8 @@ test('Last administrator', async () => {
   await screen.findByText('Deactivate Admin?');
   await press(user, 'Deactivate');
 
-  expect(await screen.findByText('At least one active administrator must remain.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('At least one active administrator must remain.'),
+  ).toBeOnTheScreen();
   expect(await ok(server.admin.get('/me'))).toMatchObject({ status: 'active' });
 });

@@ -1,6 +1,13 @@
 import { useDialogs, useToast } from '@components';
 import { LANGUAGES } from '@ecm/core/common';
-import { chooseLanguage, deviceLanguage, LANGUAGE_NAMES, useLanguageChoice, useT, type LanguageChoice } from '@i18n';
+import {
+  chooseLanguage,
+  deviceLanguage,
+  LANGUAGE_NAMES,
+  useLanguageChoice,
+  useT,
+  type LanguageChoice,
+} from '@i18n';
 import { useChangeMeMutation } from '@store/api/accounts.api';
 
 /** The chosen language's name, and the function that lets the user choose another. */
@@ -10,7 +17,8 @@ export function useLanguagePicker(): { name: string; pick: () => Promise<void> }
   const toast = useToast();
   const selected = useLanguageChoice();
   const [changeMe] = useChangeMeMutation();
-  const nameOf = (choice: LanguageChoice) => (choice === 'device' ? t('settings.deviceLanguage') : LANGUAGE_NAMES[choice]);
+  const nameOf = (choice: LanguageChoice) =>
+    choice === 'device' ? t('settings.deviceLanguage') : LANGUAGE_NAMES[choice];
 
   async function pick(): Promise<void> {
     const choice = await dialogs.choose<LanguageChoice>({

@@ -7,5 +7,8 @@ import { useRoleName } from './useRoleName';
 export function useRoleOptions(): Option[] {
   const { data: roles } = useRolesQuery();
   const roleName = useRoleName();
-  return useMemo(() => roles?.map(role => ({ value: role.id, label: roleName(role) })) ?? [], [roles, roleName]);
+  return useMemo(
+    () => roles?.map(role => ({ value: role.id, label: roleName(role) })) ?? [],
+    [roles, roleName],
+  );
 }

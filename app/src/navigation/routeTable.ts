@@ -28,4 +28,6 @@ const OPEN_TO: Record<Audience, RouteSpec['access'][]> = {
 };
 
 export const routesFor = (audience: Audience): Routes =>
-  Object.fromEntries(Object.entries(allRoutes).filter(([, { access }]) => OPEN_TO[audience].includes(access)));
+  Object.fromEntries(
+    Object.entries(allRoutes).filter(([, { access }]) => OPEN_TO[audience].includes(access)),
+  );

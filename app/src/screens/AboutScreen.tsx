@@ -6,7 +6,8 @@ import { PRODUCT_VERSION } from '@ecm/core/common';
 import { useT } from '@i18n';
 import { useDataStoreQuery } from '@store/api/accounts.api';
 
-const isExtended = ({ licenceLimits: { users, items } }: DataStore): boolean => users > FREE_LICENCE.users || items > FREE_LICENCE.items;
+const isExtended = ({ licenceLimits: { users, items } }: DataStore): boolean =>
+  users > FREE_LICENCE.users || items > FREE_LICENCE.items;
 
 export function AboutScreen() {
   const t = useT();
@@ -14,13 +15,28 @@ export function AboutScreen() {
   const store = query.data;
   const tier = store && t(isExtended(store) ? 'licence.extended' : 'licence.free');
   return (
-    <PageFrame title={t('about.title')} banner={<Banner icon="folder-lock" title="ECM" meta={t('menu.version', { version: PRODUCT_VERSION })} tag={tier} />}>
+    <PageFrame
+      title={t('about.title')}
+      banner={
+        <Banner
+          icon="folder-lock"
+          title="ECM"
+          meta={t('menu.version', { version: PRODUCT_VERSION })}
+          tag={tier}
+        />
+      }
+    >
       <Section caption={t('licence.title')}>
         <QueryView query={query}>
           {store && (
             <>
               <LicenceUsage store={store} />
-              <UsageBar label={t('licence.stores')} value={1} max={store.licenceLimits.stores} tone="brand" />
+              <UsageBar
+                label={t('licence.stores')}
+                value={1}
+                max={store.licenceLimits.stores}
+                tone="brand"
+              />
               <LicenceWarning store={store} />
             </>
           )}
@@ -31,7 +47,9 @@ export function AboutScreen() {
         <Text>{t('about.privacyText')}</Text>
       </Section>
       <Section caption={t('about.notices')}>
-        <Text variant="meta" selectable>{t('about.noticesText')}</Text>
+        <Text variant="meta" selectable>
+          {t('about.noticesText')}
+        </Text>
         {NOTICES.map(({ licence, parts }) => (
           <Column key={licence} gap="xs">
             <Text variant="label">{licence}</Text>

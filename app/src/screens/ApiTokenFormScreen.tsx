@@ -12,7 +12,9 @@ export function ApiTokenFormScreen({ navigation }: ScreenProps<'ApiTokenForm'>) 
   const t = useT();
   const { profile } = useSession();
   const [createToken, { data: issued }] = useCreateApiTokenMutation();
-  const form = useSchemaForm(newApiTokenSchema, { name: '', roleId: 'member' }, token => createToken(token).unwrap());
+  const form = useSchemaForm(newApiTokenSchema, { name: '', roleId: 'member' }, token =>
+    createToken(token).unwrap(),
+  );
   const role = useField(form, 'roleId');
   return (
     <FormFrame title={t('tokens.add')} form={form} saveLabel={t('common.create')}>

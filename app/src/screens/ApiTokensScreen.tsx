@@ -18,13 +18,29 @@ export function ApiTokensScreen({ navigation }: ScreenProps<'ApiTokens'>) {
   function renderToken({ id, name, roleId, createdAt }: ApiToken) {
     const title = t('tokens.revokeNamed', { name });
     const revoke = () =>
-      dialogs.confirm({ title, consequences: [t('tokens.revokeHint')], confirmLabel: t('tokens.revoke'), danger: true, action: () => revokeToken(id).unwrap() });
+      dialogs.confirm({
+        title,
+        consequences: [t('tokens.revokeHint')],
+        confirmLabel: t('tokens.revoke'),
+        danger: true,
+        action: () => revokeToken(id).unwrap(),
+      });
     return (
       <ItemRow
         icon="key-outline"
         title={name}
-        meta={[roles.find(role => role.value === roleId)?.label, format.day(createdAt)].filter(Boolean).join(' · ')}
-        trailing={<IconButton icon="trash-can-outline" color="danger" label={title} disabled={offline} onPress={revoke} />}
+        meta={[roles.find(role => role.value === roleId)?.label, format.day(createdAt)]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={title}
+            disabled={offline}
+            onPress={revoke}
+          />
+        }
       />
     );
   }
@@ -38,7 +54,11 @@ export function ApiTokensScreen({ navigation }: ScreenProps<'ApiTokens'>) {
       keyOf={token => token.id}
       renderItem={renderToken}
       empty={{ icon: 'key-outline', title: t('tokens.empty'), hint: t('tokens.explanation') }}
-      add={{ label: t('tokens.add'), disabled: offline, onPress: () => navigation.navigate('ApiTokenForm') }}
+      add={{
+        label: t('tokens.add'),
+        disabled: offline,
+        onPress: () => navigation.navigate('ApiTokenForm'),
+      }}
     />
   );
 }

@@ -23,13 +23,26 @@ export function RolesScreen({ navigation }: ScreenProps<'Roles'>) {
           icon={role.isAdmin ? 'shield-crown-outline' : 'shield-account-outline'}
           tone={role.isAdmin ? 'gold' : 'brand'}
           title={roleName(role)}
-          meta={users && t('roles.holders', { count: users.filter(user => user.roleId === role.id).length })}
-          tag={role.isAdmin ? { label: t('roles.isAdmin'), tone: 'gold' } : role.managesFiles ? { label: t('roles.managesFiles') } : undefined}
+          meta={
+            users &&
+            t('roles.holders', { count: users.filter(user => user.roleId === role.id).length })
+          }
+          tag={
+            role.isAdmin
+              ? { label: t('roles.isAdmin'), tone: 'gold' }
+              : role.managesFiles
+                ? { label: t('roles.managesFiles') }
+                : undefined
+          }
           onPress={() => navigation.navigate('RoleForm', { roleId: role.id })}
         />
       )}
       empty={{ icon: 'shield-account-outline', title: t('common.noMatches') }}
-      add={{ label: t('roles.add'), disabled: offline, onPress: () => navigation.navigate('RoleForm') }}
+      add={{
+        label: t('roles.add'),
+        disabled: offline,
+        onPress: () => navigation.navigate('RoleForm'),
+      }}
     />
   );
 }

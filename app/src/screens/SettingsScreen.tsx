@@ -1,4 +1,13 @@
-import { Banner, Button, Card, Divider, MenuRow, PageFrame, Section, useDialogs } from '@components';
+import {
+  Banner,
+  Button,
+  Card,
+  Divider,
+  MenuRow,
+  PageFrame,
+  Section,
+  useDialogs,
+} from '@components';
 import { displayNameSchema } from '@ecm/core/accounts';
 import { useLanguagePicker } from '@hooks/useLanguagePicker';
 import { useRoleName } from '@hooks/useRoleName';
@@ -29,26 +38,64 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     });
 
   return (
-    <PageFrame title={t('menu.settings')} banner={me && <Banner title={me.displayName} meta={me.email} tag={roleName(me.role)} />}>
+    <PageFrame
+      title={t('menu.settings')}
+      banner={me && <Banner title={me.displayName} meta={me.email} tag={roleName(me.role)} />}
+    >
       <Section flush caption={t('settings.device')}>
-        <MenuRow icon="translate" label={t('settings.language')} hint={language.name} onPress={language.pick} />
+        <MenuRow
+          icon="translate"
+          label={t('settings.language')}
+          hint={language.name}
+          onPress={language.pick}
+        />
         <Divider />
-        <MenuRow icon="server-outline" label={t('settings.server')} hint={profile && `${profile.label}\n${profile.baseUrl}`} onPress={() => navigation.navigate('Servers')} />
+        <MenuRow
+          icon="server-outline"
+          label={t('settings.server')}
+          hint={profile && `${profile.label}\n${profile.baseUrl}`}
+          onPress={() => navigation.navigate('Servers')}
+        />
       </Section>
       <Section flush caption={t('settings.account')}>
-        <MenuRow icon="account-edit-outline" label={t('settings.yourName')} hint={me?.displayName} onPress={rename} />
+        <MenuRow
+          icon="account-edit-outline"
+          label={t('settings.yourName')}
+          hint={me?.displayName}
+          onPress={rename}
+        />
         <Divider />
-        <MenuRow icon="lock-outline" label={t('settings.password')} onPress={() => navigation.navigate('ChangePassword')} />
+        <MenuRow
+          icon="lock-outline"
+          label={t('settings.password')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
       </Section>
       {me?.role.isAdmin && (
         <Section flush caption={t('settings.organisation')}>
-          <MenuRow icon="office-building-outline" tone="gold" label={t('settings.store')} hint={store && [store.name, store.timeZone, store.currency].join(' · ')} onPress={() => navigation.navigate('StoreForm')} />
+          <MenuRow
+            icon="office-building-outline"
+            tone="gold"
+            label={t('settings.store')}
+            hint={store && [store.name, store.timeZone, store.currency].join(' · ')}
+            onPress={() => navigation.navigate('StoreForm')}
+          />
         </Section>
       )}
       <Card flush>
-        <MenuRow icon="information-outline" label={t('about.title')} hint={t('about.hint')} onPress={() => navigation.navigate('About')} />
+        <MenuRow
+          icon="information-outline"
+          label={t('about.title')}
+          hint={t('about.hint')}
+          onPress={() => navigation.navigate('About')}
+        />
       </Card>
-      <Button variant="dangerOutline" icon="logout" label={t('menu.signOut')} onPress={() => void signOut()} />
+      <Button
+        variant="dangerOutline"
+        icon="logout"
+        label={t('menu.signOut')}
+        onPress={() => void signOut()}
+      />
     </PageFrame>
   );
 }

@@ -1,4 +1,12 @@
-import { FormFrame, FormSelect, FormText, PageFrame, Section, useSchemaForm, useToast } from '@components';
+import {
+  FormFrame,
+  FormSelect,
+  FormText,
+  PageFrame,
+  Section,
+  useSchemaForm,
+  useToast,
+} from '@components';
 import { storeChangeSchema, type DataStore } from '@ecm/core/accounts';
 import { useT } from '@i18n';
 import type { ScreenProps } from '@navigation/types';
@@ -6,7 +14,13 @@ import { useChangeStoreMutation, useDataStoreQuery } from '@store/api/accounts.a
 import { timeZoneOptions } from '@utils/timeZones';
 import { useMemo } from 'react';
 
-function StoreForm({ store: { name, timeZone, currency }, onDone }: { store: DataStore; onDone: () => void }) {
+function StoreForm({
+  store: { name, timeZone, currency },
+  onDone,
+}: {
+  store: DataStore;
+  onDone: () => void;
+}) {
   const t = useT();
   const toast = useToast();
   const [changeStore] = useChangeStoreMutation();
@@ -20,8 +34,21 @@ function StoreForm({ store: { name, timeZone, currency }, onDone }: { store: Dat
     <FormFrame title={t('settings.store')} form={form}>
       <Section caption={t('settings.organisation')}>
         <FormText form={form} name="name" kind="name" label={t('common.name')} />
-        <FormSelect form={form} name="timeZone" label={t('settings.timeZone')} hint={t('settings.timeZoneHint')} options={zones} />
-        <FormText form={form} name="currency" kind="code" label={t('settings.currency')} hint={t('settings.currencyHint')} onSubmit={form.submit} />
+        <FormSelect
+          form={form}
+          name="timeZone"
+          label={t('settings.timeZone')}
+          hint={t('settings.timeZoneHint')}
+          options={zones}
+        />
+        <FormText
+          form={form}
+          name="currency"
+          kind="code"
+          label={t('settings.currency')}
+          hint={t('settings.currencyHint')}
+          onSubmit={form.submit}
+        />
       </Section>
     </FormFrame>
   );
@@ -30,5 +57,9 @@ function StoreForm({ store: { name, timeZone, currency }, onDone }: { store: Dat
 export function StoreFormScreen({ navigation }: ScreenProps<'StoreForm'>) {
   const t = useT();
   const query = useDataStoreQuery();
-  return query.data ? <StoreForm store={query.data} onDone={navigation.goBack} /> : <PageFrame title={t('settings.store')} query={query} />;
+  return query.data ? (
+    <StoreForm store={query.data} onDone={navigation.goBack} />
+  ) : (
+    <PageFrame title={t('settings.store')} query={query} />
+  );
 }

@@ -23,23 +23,47 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
 
   const related = (
     <Card flush>
-      <MenuRow icon="shield-account-outline" label={t('roles.title')} hint={t('roles.hint')} onPress={() => navigation.navigate('Roles')} />
+      <MenuRow
+        icon="shield-account-outline"
+        label={t('roles.title')}
+        hint={t('roles.hint')}
+        onPress={() => navigation.navigate('Roles')}
+      />
       <Divider />
-      <MenuRow icon="key-outline" label={t('tokens.title')} hint={t('tokens.hint')} onPress={() => navigation.navigate('ApiTokens')} />
+      <MenuRow
+        icon="key-outline"
+        label={t('tokens.title')}
+        hint={t('tokens.hint')}
+        onPress={() => navigation.navigate('ApiTokens')}
+      />
     </Card>
   );
   return (
     <Column grow gap="none">
       <ListFrame
         title={t('menu.users')}
-        subtitle={store && t('users.seats', { count: store.userCount, limit: store.licenceLimits.users })}
+        subtitle={
+          store && t('users.seats', { count: store.userCount, limit: store.licenceLimits.users })
+        }
         query={query}
         items={query.data}
         keyOf={user => user.id}
-        renderItem={user => <UserRow user={user} role={roles.find(role => role.value === user.roleId)?.label} isMe={user.id === me?.id} onPress={() => offerActions(user)} />}
+        renderItem={user => (
+          <UserRow
+            user={user}
+            role={roles.find(role => role.value === user.roleId)?.label}
+            isMe={user.id === me?.id}
+            onPress={() => offerActions(user)}
+          />
+        )}
         header={related}
         empty={{ icon: 'account-group-outline', title: t('common.noMatches') }}
-        add={{ icon: 'account-plus', label: t('users.invite'), disabled: offline, onPress: () => navigation.navigate('InviteUser') }}
+        add={{
+          icon: 'account-plus',
+          label: t('users.invite'),
+          disabled: offline,
+          onPress: () => navigation.navigate('InviteUser'),
+        }}
       />
       {invited && <InvitationDialog user={invited} onClosed={() => setInvited(undefined)} />}
     </Column>

@@ -22,7 +22,10 @@ export const dashboardSchema = z.object({
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
-export function itemUsage({ itemCount, licenceLimits }: Pick<DataStore, 'itemCount' | 'licenceLimits'>): 'ample' | 'nearlyFull' | 'full' {
+export function itemUsage({
+  itemCount,
+  licenceLimits,
+}: Pick<DataStore, 'itemCount' | 'licenceLimits'>): 'ample' | 'nearlyFull' | 'full' {
   if (itemCount >= licenceLimits.items) {
     return 'full';
   }

@@ -14,8 +14,18 @@ export function LicenceUsage({ store }: LicenceProps) {
   const { itemCount, userCount, licenceLimits } = store;
   return (
     <>
-      <UsageBar label={t('licence.items')} value={itemCount} max={licenceLimits.items} tone={ITEM_TONES[itemUsage(store)]} />
-      <UsageBar label={t('licence.users')} value={userCount} max={licenceLimits.users} tone={userCount < licenceLimits.users ? 'brand' : 'gold'} />
+      <UsageBar
+        label={t('licence.items')}
+        value={itemCount}
+        max={licenceLimits.items}
+        tone={ITEM_TONES[itemUsage(store)]}
+      />
+      <UsageBar
+        label={t('licence.users')}
+        value={userCount}
+        max={licenceLimits.users}
+        tone={userCount < licenceLimits.users ? 'brand' : 'gold'}
+      />
     </>
   );
 }

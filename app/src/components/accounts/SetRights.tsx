@@ -26,14 +26,24 @@ export function SetRights({ sets, value, onChange }: SetRightsProps) {
     value: levelOf(value.find(line => line.recordSetId === recordSetId)),
     onChange(level: string) {
       const others = value.filter(line => line.recordSetId !== recordSetId);
-      onChange(level === 'inherit' ? others : [...others, { recordSetId, canRead: level !== 'none', canWrite: level === 'write' }]);
+      onChange(
+        level === 'inherit'
+          ? others
+          : [...others, { recordSetId, canRead: level !== 'none', canWrite: level === 'write' }],
+      );
     },
   });
   const every = lineFor(ANY_RECORD_SET);
 
   return (
     <>
-      <SelectField {...every} value={every.value === 'inherit' ? 'none' : every.value} label={t('roles.anySet')} hint={t('roles.anySetHint')} options={options.slice(1)} />
+      <SelectField
+        {...every}
+        value={every.value === 'inherit' ? 'none' : every.value}
+        label={t('roles.anySet')}
+        hint={t('roles.anySetHint')}
+        options={options.slice(1)}
+      />
       {sets.length > 0 && <Divider />}
       {sets.map(({ id, name }) => (
         <SelectField key={id} {...lineFor(id)} label={name} options={options} />

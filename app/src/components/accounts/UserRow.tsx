@@ -22,7 +22,11 @@ export function UserRow({ user, role, isMe, onPress }: UserRowProps) {
   const format = useFormat();
   const { displayName: name, status, email, inviteExpiresAt: until } = user;
   const { icon, tone } = LOOKS[status];
-  const code = until && (moment().isBefore(until) ? t('users.codeOpen', { date: format.day(until) }) : t('users.codeExpired'));
+  const code =
+    until &&
+    (moment().isBefore(until)
+      ? t('users.codeOpen', { date: format.day(until) })
+      : t('users.codeExpired'));
   return (
     <ItemRow
       icon={icon}

@@ -41,8 +41,22 @@ export function Administration({ store, inboxCount, onOpen }: AdministrationProp
   return (
     <>
       <Row gap="gap" style={styles.tiles}>
-        <CountTile icon="inbox-arrow-down-outline" tone="gold" label={t('dashboard.inbox')} count={inboxCount} remark={t(inboxCount > 0 ? 'dashboard.unfiled' : 'dashboard.allFiled')} onPress={() => onOpen('Inbox')} />
-        <CountTile icon="account-group-outline" tone="brand" label={t('menu.users')} count={store.userCount} remark={t('dashboard.seats', { limit: store.licenceLimits.users })} onPress={() => onOpen('Users')} />
+        <CountTile
+          icon="inbox-arrow-down-outline"
+          tone="gold"
+          label={t('dashboard.inbox')}
+          count={inboxCount}
+          remark={t(inboxCount > 0 ? 'dashboard.unfiled' : 'dashboard.allFiled')}
+          onPress={() => onOpen('Inbox')}
+        />
+        <CountTile
+          icon="account-group-outline"
+          tone="brand"
+          label={t('menu.users')}
+          count={store.userCount}
+          remark={t('dashboard.seats', { limit: store.licenceLimits.users })}
+          onPress={() => onOpen('Users')}
+        />
       </Row>
       <Card onPress={() => onOpen('About')}>
         <Text variant="caption">{t('licence.title')}</Text>

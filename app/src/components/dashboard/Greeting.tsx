@@ -1,4 +1,12 @@
-import { Column, IconButton, LeadingButton, Monogram, NavyPanel, Text, FrameContext } from '@components';
+import {
+  Column,
+  IconButton,
+  LeadingButton,
+  Monogram,
+  NavyPanel,
+  Text,
+  FrameContext,
+} from '@components';
 import { useT } from '@i18n';
 import { space } from '@theme';
 import { useContext } from 'react';
@@ -36,7 +44,13 @@ export function Greeting({ name, organisation, onSearch }: GreetingProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingBottom: space.gutter, paddingHorizontal: space.xs },
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingBottom: space.gutter,
+    paddingHorizontal: space.xs,
+  },
   alone: { paddingLeft: space.lg },
   words: { paddingLeft: space.sm },
 });

@@ -17,7 +17,9 @@ export function PendingBanner({ requests, onPress }: PendingBannerProps) {
   const colors = useColors();
   const styles = useStyles();
   if (requests.total === 0) {
-    return <ItemRow icon="check" tone="success" title={t('dashboard.nonePending')} onPress={onPress} />;
+    return (
+      <ItemRow icon="check" tone="success" title={t('dashboard.nonePending')} onPress={onPress} />
+    );
   }
   const names = [...new Set(requests.items.map(request => request.ownerName))].join(', ');
   return (
@@ -42,6 +44,12 @@ export function PendingBanner({ requests, onPress }: PendingBannerProps) {
 
 const useStyles = themedStyles(colors => ({
   target: { borderRadius: radius.card, backgroundColor: colors.accent, ...shadows.golden },
-  banner: { flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.gutter, borderRadius: radius.card },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    padding: space.gutter,
+    borderRadius: radius.card,
+  },
   disc: { padding: space.md, borderRadius: radius.round, backgroundColor: colors.bar },
 }));

@@ -62,7 +62,8 @@ export function PromptDialog({
   return (
     <Dialog {...dialog} icon={icon} onClose={cancel} footer={footer}>
       <TextField
-        autoFocus kind={kind}
+        autoFocus
+        kind={kind}
         label={label}
         value={text}
         onChange={setText}

@@ -11,6 +11,15 @@ function indexOf(plan: ArchivePlan, language: Language): Buffer {
 }
 
 /**
+ * From 64 KB of directory on, yazl counts a ZIP64 end record in the size and writes none unless it
+ * is told to. An entry takes its name and less than 100 bytes there.
+ */
+function needsZip64End(plan: ArchivePlan): boolean {
+  const paths = [INDEX_NAME, ...plan.folders, ...plan.files.map(file => file.path)];
+  return paths.reduce((bytes, path) => bytes + Buffer.byteLength(path) + 100, 0) >= 0xffff;
+}
+
+/**
  * Opens one object at a time. Nothing is compressed, as PDFs and photos already are, and so the
  * size is known before the first byte: a download that breaks off cannot pass for a whole one.
  */
@@ -19,9 +28,10 @@ export async function streamZip(
   plan: ArchivePlan,
   language: Language,
 ): Promise<{ stream: Readable; size: number }> {
-  if (plan.files.length > 0) {
+  const [first] = plan.files;
+  if (first) {
     // Once the first byte is out, a storage that is away can no longer be answered with 503.
-    (await storage.get(plan.files[0].storageKey))?.destroy();
+    (await storage.get(first.storageKey))?.destroy();
   }
   const { ZipFile } = (await import('yazl')).default;
   const zip = new ZipFile();
@@ -43,6 +53,7 @@ export async function streamZip(
       open(storageKey).then(opened => give(null, opened), fail),
     );
   }
-  const size = await new Promise<number>(resolve => zip.end(undefined, resolve as () => void));
+  const ending = { forceZip64Format: needsZip64End(plan), comment: '' };
+  const size = await new Promise<number>(resolve => zip.end(ending, resolve as () => void));
   return { stream, size };
 }

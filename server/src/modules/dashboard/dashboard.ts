@@ -23,7 +23,11 @@ export async function readDashboard(db: Db, actor: Actor, now: Date): Promise<Da
       files: folders.reduce((sum, folder) => sum + folder.fileCount, 0),
     },
     administration: actor.role.isAdmin
-      ? { store: await describeStore(db), pendingVacations: await pendingVacations(db, actor), inboxCount: inbox }
+      ? {
+          store: await describeStore(db),
+          pendingVacations: await pendingVacations(db, actor),
+          inboxCount: inbox,
+        }
       : null,
   };
 }
