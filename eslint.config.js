@@ -64,7 +64,7 @@ export default [
     },
   },
   {
-    files: [...TESTS, 'app/*.js', '{e2e,system}/**'],
+    files: [...TESTS, 'app/*.js', '{bench,e2e,system}/**'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'off',
       '@typescript-eslint/no-require-imports': 'off',

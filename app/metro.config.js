@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// Path aliases become absolute paths, and all checkouts on a machine share Metro's cache.
+config.cacheVersion = __dirname;
+
+module.exports = config;

@@ -7,6 +7,7 @@ import { useT } from '@i18n';
 import { useNavigation } from '@react-navigation/native';
 import { FolderChooser } from '@screens/parts/files/FolderChooser';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 function NoTargets() {
   const t = useT();
@@ -35,7 +36,7 @@ export function FilingTargets({ targets, folderId, setFolderId }: Filing) {
       ) : (
         <Column gap="none">
           <Text variant="label">{t('files.folder')}</Text>
-          <Row wrap gap="sm" style={{ rowGap: 0 }}>
+          <Row wrap gap="sm" style={styles.chips}>
             {ids.map(id => (
               <Chip
                 key={id}
@@ -64,3 +65,5 @@ export function FilingTargets({ targets, folderId, setFolderId }: Filing) {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });
