@@ -2,6 +2,7 @@ import type { ProblemTable } from '../problems/table';
 
 export const commonProblems = {
   bad_request: [400, 'The request could not be read.'],
+  invalid_json: [400, 'The body of the request is not valid JSON.'],
   unauthorized: [401, 'Sign in to continue.'],
   forbidden: [403, 'You do not have access to this.'],
   not_found: [404, 'This no longer exists.'],

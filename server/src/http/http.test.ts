@@ -5,7 +5,7 @@ import { ok, startServer } from '../testing/vitest';
 const JSON_TYPE = { 'content-type': 'application/json' };
 
 it.each([
-  ['broken JSON', '{"name":', JSON_TYPE, 400, 'bad_request'],
+  ['broken JSON', '{"name":', JSON_TYPE, 400, 'invalid_json'],
   ['a form post', 'name=a', { 'content-type': 'text/plain' }, 415, 'unsupported_media'],
   ['a body past 1 MB', `{"name":"${'a'.repeat(1_048_576)}"}`, JSON_TYPE, 413, 'body_too_large'],
   ['60,001 values', `[${Array(60_000).fill(0)}]`, JSON_TYPE, 413, 'too_many_values'],

@@ -48,7 +48,11 @@ export function acceptInput(app: FastifyInstance): void {
     try {
       done(null, text ? parseJson(text) : {});
     } catch (error) {
-      done(error instanceof Problem ? error : new Problem('bad_request'));
+      done(
+        error instanceof Problem
+          ? error
+          : new Problem(error instanceof SyntaxError ? 'invalid_json' : 'bad_request'),
+      );
     }
   });
   app.addContentTypeParser('multipart/form-data', (_request, _body, done) => done(null));

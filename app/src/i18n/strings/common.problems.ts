@@ -7,6 +7,11 @@ export const commonProblemStrings: ProblemStrings<typeof commonProblems> = {
     'La requête est illisible.',
     'No se pudo leer la solicitud.',
   ],
+  invalid_json: [
+    'Der Inhalt der Anfrage ist kein gültiges JSON.',
+    'Le corps de la requête n’est pas du JSON valide.',
+    'El cuerpo de la solicitud no es JSON válido.',
+  ],
   unauthorized: [
     'Melden Sie sich an, um fortzufahren.',
     'Connectez-vous pour continuer.',
