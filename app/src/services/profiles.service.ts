@@ -38,9 +38,14 @@ async function removeStraySessions(): Promise<void> {
   await Promise.all(services.filter(name => name.startsWith(SESSION_PREFIX)).map(keychain.remove));
 }
 
+/** After a failed read, a save would replace profiles that the app has not seen. */
+let lastRead: Promise<unknown> = Promise.resolve();
+
 export const profilesService = {
   async load(): Promise<{ profiles: ServerProfile[]; sessions: Record<string, Session> }> {
-    const saved = await profileStorage.getItem(PROFILES_KEY);
+    const reading = profileStorage.getItem(PROFILES_KEY);
+    lastRead = reading;
+    const saved = await reading;
     if (saved === null) {
       await removeStraySessions().catch(() => undefined);
     }
@@ -51,7 +56,7 @@ export const profilesService = {
     return { profiles, sessions: Object.fromEntries(found.filter(([, session]) => session)) };
   },
   save: (profiles: ServerProfile[]) =>
-    profileStorage.setItem(PROFILES_KEY, JSON.stringify(profiles)),
+    lastRead.then(() => profileStorage.setItem(PROFILES_KEY, JSON.stringify(profiles))),
   saveSession: (profileId: string, session: Session) =>
     keychain.write(SESSION_PREFIX + profileId, JSON.stringify(session)),
   removeSession: (profileId: string) => keychain.remove(SESSION_PREFIX + profileId),

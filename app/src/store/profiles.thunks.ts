@@ -83,7 +83,7 @@ export const deleteProfile =
           .map(other => (successorId ? { ...other, isActive: other.id === successorId } : other)),
       ),
     );
-    await dispatch(dropSession(profile));
+    await dispatch(dropSession(profile)).catch(() => undefined);
     await wipeUserData(scopesOf(profile));
   };
 

@@ -64,17 +64,19 @@ export const dropSession =
   (profile: ServerProfile): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const session = getState().session.byProfile[profile.id];
-    await profilesService.removeSession(profile.id);
-    dispatch(sessionDropped(profile.id));
-    if (typeof session === 'object') {
-      revoke(profile, session.token).catch(() => undefined);
-    }
+    await profilesService.removeSession(profile.id).finally(() => {
+      dispatch(sessionDropped(profile.id));
+      if (typeof session === 'object') {
+        revoke(profile, session.token).catch(() => undefined);
+      }
+    });
   };
 
 export const signOut =
   (profile: ServerProfile): AppThunk<Promise<void>> =>
   async dispatch => {
-    await dispatch(dropSession(profile));
+    // A token that the keychain fails to remove is not read again once its user is forgotten.
+    await dispatch(dropSession(profile)).catch(() => undefined);
     dispatch(signedOut(profile.id));
     await wipeUserData(profile.me ? [scopeOf(profile.id, profile.me.id)] : []);
   };
